@@ -1,0 +1,3 @@
+export function updateSettings(store, changes) {
+  store.setState((state) => ({ settings: { ...state.settings, ...changes } }));
+}

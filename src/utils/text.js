@@ -1,0 +1,23 @@
+/** Comparison key for name uniqueness: ignores case and outer spaces. */
+export function getNameKey(name) {
+  return name.trim().toLowerCase();
+}
+
+/** Comparison key for search and import matching: ignores case, accents and spacing. */
+export function getSearchKey(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns a predicate that accepts a text containing every word of `query`. */
+export function createSearchMatcher(query) {
+  const words = getSearchKey(query).split(' ');
+  return (text) => {
+    const key = getSearchKey(text);
+    return words.every((word) => key.includes(word));
+  };
+}
