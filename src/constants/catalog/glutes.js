@@ -1,0 +1,65 @@
+export const GLUTES_EXERCISES = [
+  {
+    key: 'hipThrust',
+    names: { en: 'Hip Thrust', es: 'Hip thrust' },
+    aliases: ['Empuje de cadera'],
+    equipment: 'barbell',
+    loadZones: ['lowerBack', 'hip', 'knee'],
+  },
+  {
+    key: 'machineHipThrust',
+    names: { en: 'Machine Hip Thrust', es: 'Hip thrust en máquina' },
+    aliases: ['Empuje de cadera en máquina'],
+    equipment: 'machine',
+    loadZones: ['lowerBack', 'hip', 'knee'],
+  },
+  {
+    key: 'singleLegHipThrust',
+    names: { en: 'Single-Leg Hip Thrust', es: 'Hip thrust a una pierna' },
+    equipment: 'bodyweight',
+    loadZones: ['hip', 'knee'],
+  },
+  {
+    key: 'gluteBridge',
+    names: { en: 'Glute Bridge', es: 'Puente de glúteos' },
+    equipment: 'bodyweight',
+    loadZones: ['lowerBack', 'hip'],
+  },
+  {
+    key: 'sumoDeadlift',
+    names: { en: 'Sumo Deadlift', es: 'Peso muerto sumo' },
+    equipment: 'barbell',
+    loadZones: ['upperBack', 'lowerBack', 'wrist', 'hip', 'knee'],
+  },
+  {
+    key: 'cableGluteKickback',
+    names: { en: 'Cable Glute Kickback', es: 'Patada de glúteo en polea' },
+    equipment: 'cable',
+    loadZones: ['hip'],
+  },
+  {
+    key: 'machineGluteKickback',
+    names: { en: 'Machine Glute Kickback', es: 'Patada de glúteo en máquina' },
+    equipment: 'machine',
+    loadZones: ['hip'],
+  },
+  {
+    key: 'cablePullThrough',
+    names: { en: 'Cable Pull-Through', es: 'Pull through en polea' },
+    equipment: 'cable',
+    loadZones: ['lowerBack', 'hip'],
+  },
+  {
+    key: 'hipAbduction',
+    names: { en: 'Hip Abduction', es: 'Abducción de cadera' },
+    aliases: ['Hip Abductor', 'Abductores'],
+    equipment: 'machine',
+    loadZones: ['hip'],
+  },
+  {
+    key: 'kettlebellSwing',
+    names: { en: 'Kettlebell Swing', es: 'Swing con pesa rusa' },
+    equipment: 'dumbbell',
+    loadZones: ['shoulder', 'lowerBack', 'hip'],
+  },
+];
