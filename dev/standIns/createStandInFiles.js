@@ -1,0 +1,43 @@
+/** Creates a file service. `sharedFiles` lists every shared file, `cachedFiles` the undeleted. */
+export function createStandInFiles() {
+  const queuedFiles = [];
+  const sharedFiles = [];
+  const cachedFiles = [];
+  let isFailing = false;
+
+  function throwIfFailing(method) {
+    if (isFailing) throw new Error(`Simulated failure of ${method}`);
+  }
+
+  return {
+    /** Gives the next queued file, or null (a cancelled picker) when the queue is empty. */
+    async pickFile() {
+      throwIfFailing('pickFile');
+      return queuedFiles.shift() ?? null;
+    },
+    async shareFile(file) {
+      throwIfFailing('shareFile');
+      sharedFiles.push(file);
+      cachedFiles.push(file);
+    },
+    async deleteCachedFiles() {
+      throwIfFailing('deleteCachedFiles');
+      cachedFiles.length = 0;
+    },
+
+    sharedFiles,
+    cachedFiles,
+    /** Queues a file with `text` (as UTF-8) or `bytes`. `size` overrides the reported size. */
+    queueFile({ name, text, bytes = new TextEncoder().encode(text), size = bytes.length }) {
+      async function readBytes() {
+        throwIfFailing('readBytes');
+        return bytes;
+      }
+      queuedFiles.push({ name, size, readBytes });
+    },
+    /** While `value` is true, every method of the service rejects. */
+    setFailing(value) {
+      isFailing = value;
+    },
+  };
+}
