@@ -1,0 +1,34 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { DevPanel } from './DevPanel';
+import './panel.css';
+
+const POLL_INTERVAL_MS = 250;
+
+/** Shows the app in a phone-sized frame, which gives it a window of its own, beside the panel. */
+export function DevPage() {
+  const frameRef = useRef(null);
+  const [connection, setConnection] = useState(null);
+
+  useEffect(() => {
+    const intervalId = setInterval(() => {
+      const controls = frameRef.current.contentWindow.setlightDev;
+      if (controls) setConnection({ controls, status: controls.getStatus() });
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, []);
+
+  return (
+    <div className="dev-page">
+      <iframe ref={frameRef} title="Setlight" src={window.location.href} />
+      <aside>
+        {connection && (
+          <DevPanel
+            {...connection}
+            onRelaunch={() => frameRef.current.contentWindow.location.reload()}
+          />
+        )}
+      </aside>
+    </div>
+  );
+}

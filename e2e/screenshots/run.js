@@ -1,0 +1,71 @@
+/**
+ * npm run screenshots -- [filter...] [--quick] [--theme dark|light] [--language en|es]
+ *   [--size regular|small] [--scale 2]
+ *
+ * Writes screenshots/<area>/<scene>-<variant>.png and the contact sheets screenshots/<area>-N.png.
+ */
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { launchChromium } from '../../dev/launchChromium';
+import { ROOT_DIRECTORY } from '../../dev/runExpo';
+import { serveApp } from '../support/serveApp';
+import { captureScene } from './captureScene';
+import { listVariants } from './listVariants';
+import { loadScenes } from './loadScenes';
+import { writeContactSheets } from './writeContactSheets';
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+
+const FLAGS = {
+  quick: { type: 'boolean' },
+  theme: { type: 'string' },
+  language: { type: 'string' },
+  size: { type: 'string' },
+  scale: { type: 'string', default: '1' },
+};
+
+async function captureArea(environment, { area, scenes, variants }) {
+  const areaDirectory = path.join(OUTPUT_DIRECTORY, area);
+  await mkdir(areaDirectory, { recursive: true });
+
+  const captures = [];
+  for (const scene of scenes) {
+    for (const variant of variants) {
+      const label = [scene.name, variant.size, variant.language, variant.theme].join('-');
+      const capture = await captureScene(environment, scene, variant);
+      await writeFile(path.join(areaDirectory, `${label}.png`), capture.image);
+      captures.push({ ...capture, label });
+      for (const problem of capture.problems) {
+        console.error(`${area}/${label}: ${problem}`);
+        process.exitCode = 1;
+      }
+    }
+  }
+
+  const sheetPaths = await writeContactSheets(environment.browser, captures, areaDirectory);
+  console.log(sheetPaths.join('\n'));
+}
+
+async function captureScreenshots() {
+  const { values: flags, positionals } = parseArgs({ options: FLAGS, allowPositionals: true });
+  const variants = listVariants(flags);
+  const scenes = loadScenes(positionals);
+  if (scenes.length === 0) throw new Error(`No scene matches filters=[${positionals}]`);
+
+  const server = await serveApp();
+  const browser = await launchChromium();
+  const environment = { browser, url: server.url, deviceScaleFactor: Number(flags.scale) };
+  try {
+    for (const area of new Set(scenes.map((scene) => scene.area))) {
+      const areaScenes = scenes.filter((scene) => scene.area === area);
+      await captureArea(environment, { area, scenes: areaScenes, variants });
+    }
+  } finally {
+    await browser.close();
+    await server.close();
+  }
+}
+
+captureScreenshots();
