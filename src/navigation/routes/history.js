@@ -1,0 +1,2 @@
+/** Route name to screen component. Every tab's stack registers these. */
+export const historyRoutes = {};
