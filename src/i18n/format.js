@@ -12,7 +12,7 @@ const REGION_CODE_PATTERN = /^([A-Z]{2}|\d{3})$/i;
 export function createFormatter({ t, language, preferences, today }) {
   const { regionCode, firstWeekday, uses24HourClock } = preferences;
   const locale = REGION_CODE_PATTERN.test(regionCode) ? `${language}-${regionCode}` : language;
-  const numberFormats = createNumberFormats(locale);
+  const numberFormats = createNumberFormats(t, locale);
 
   return {
     ...numberFormats,
