@@ -1,0 +1,80 @@
+const QUOTE = '"';
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Returns a search for the next `character` that scans each part of `text` only once. */
+function createForwardSearch(text, character) {
+  let foundIndex = -1;
+  return (startIndex) => {
+    if (foundIndex < startIndex) {
+      foundIndex = text.indexOf(character, startIndex);
+      if (foundIndex === -1) foundIndex = text.length;
+    }
+    return foundIndex;
+  };
+}
+
+/**
+ * Reads RFC 4180 text one record at a time, with any line ending. As in a spreadsheet, a quote
+ * inside an unquoted field is literal and text after a closing quote belongs to the field.
+ */
+export function createCsvReader(text, delimiter) {
+  const findDelimiter = createForwardSearch(text, delimiter);
+  const findLineFeed = createForwardSearch(text, '\n');
+  const findCarriageReturn = createForwardSearch(text, '\r');
+  let position = text[0] === BYTE_ORDER_MARK ? 1 : 0;
+  let rowNumber = 0;
+  let hasUnclosedQuote = false;
+
+  const findLineEnd = () => Math.min(findLineFeed(position), findCarriageReturn(position));
+
+  function readQuotedText(openingIndex) {
+    let closingIndex = text.indexOf(QUOTE, openingIndex + 1);
+    let hasEscapedQuote = false;
+    while (closingIndex !== -1 && text[closingIndex + 1] === QUOTE) {
+      hasEscapedQuote = true;
+      closingIndex = text.indexOf(QUOTE, closingIndex + 2);
+    }
+    if (closingIndex === -1) {
+      hasUnclosedQuote = true;
+      closingIndex = text.length;
+    }
+    position = Math.min(closingIndex + 1, text.length);
+    const quotedText = text.slice(openingIndex + 1, closingIndex);
+    return hasEscapedQuote ? quotedText.replace(/""/g, QUOTE) : quotedText;
+  }
+
+  /** Returns the fields of the next record, or null at the end of the text. */
+  function readRecord() {
+    if (position >= text.length) return null;
+    rowNumber += 1;
+    const fields = [];
+    let lineEnd = findLineEnd();
+    while (position <= lineEnd) {
+      let field = '';
+      let firstIndex = position;
+      while (text[firstIndex] === ' ') firstIndex += 1;
+      if (text[firstIndex] === QUOTE) {
+        field = readQuotedText(firstIndex);
+        if (position > lineEnd) lineEnd = findLineEnd();
+      }
+      const fieldEnd =
+        text[position] === delimiter ? position : Math.min(findDelimiter(position), lineEnd);
+      fields.push(fieldEnd > position ? field + text.slice(position, fieldEnd) : field);
+      position = fieldEnd + 1;
+    }
+    if (text[lineEnd] === '\r' && text[position] === '\n') position += 1;
+    return fields;
+  }
+
+  return {
+    readRecord,
+    /** The row of the last record as a spreadsheet numbers it, from 1. */
+    getRowNumber: () => rowNumber,
+    getProgress: () => Math.min(1, position / text.length),
+    hasUnclosedQuote: () => hasUnclosedQuote,
+  };
+}
+
+export function isBlankRecord(fields) {
+  return fields.every((field) => field.trim() === '');
+}

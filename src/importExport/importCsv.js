@@ -1,0 +1,97 @@
+import { buildPreview, countSets } from './buildPreview';
+import { findMostFrequent } from './collections';
+import { resolveExercises } from './exercises/resolveExercises';
+import { MAX_HISTORY_SET_COUNT } from './importLimits';
+import { runToCompletion } from './progress';
+import { createErrorResult, createQuestionResult } from './results';
+import { createSkipLog } from './rows/createSkipLog';
+import { detectConventions } from './rows/detectConventions';
+import { findHeader } from './rows/findHeader';
+import { readRows } from './rows/readRows';
+import { buildSessions } from './sessions/buildSessions';
+import { groupWorkouts } from './sessions/groupWorkouts';
+
+/** Returns `{ source, workouts, skippedRows, ignoredRowCount }`, `{ question }` or `{ error }`. */
+function* readWorkouts({ text, answers, maxSetCount }) {
+  const { header, error } = findHeader(text);
+  if (error) return { error };
+
+  const skipLog = createSkipLog();
+  const table = yield* readRows({ text, header, skipLog, maxSetCount });
+  if (table.error) return table;
+  const { rows, ignoredRowCount } = table;
+
+  const conventions = detectConventions({ rows, delimiter: header.delimiter, answers });
+  if (conventions.question) return conventions;
+
+  const workouts = yield* groupWorkouts({ rows, conventions, skipLog });
+  const skippedRows = skipLog.getEntries();
+  if (workouts.length === 0) return createErrorResult('noSets', { skippedRows });
+  return { source: header.source, workouts, skippedRows, ignoredRowCount };
+}
+
+/** The heaviest recent set is the one whose unit the lifter knows at a glance. */
+function createUnitQuestion(workouts) {
+  const { exerciseName, weight, reps } = workouts[workouts.length - 1].rows.reduce((top, row) =>
+    row.weight > top.weight ? row : top,
+  );
+  return createQuestionResult('unit', { exerciseName, weight, reps });
+}
+
+/**
+ * Turns CSV `text` into records without changing anything. The generator yields its progress, from
+ * 0 to 1, and returns one of:
+ * - `{ preview }`: what the import would add to the stored `exercises` and `sessions`;
+ * - `{ question: { code, params } }`: run it again with `answers[code]` set;
+ * - `{ error: { code, params } }`.
+ */
+export function* importCsvInSteps({
+  text,
+  exercises = [],
+  sessions = [],
+  now,
+  answers = {},
+  getDayName = (number) => `Day ${number}`,
+}) {
+  const storedSetCount = countSets(sessions);
+  const maxSetCount = MAX_HISTORY_SET_COUNT + storedSetCount;
+  const file = yield* readWorkouts({ text, answers, maxSetCount });
+  if (!file.workouts) return file;
+  const { workouts, ...fileSummary } = file;
+
+  const rows = workouts.flatMap((workout) => workout.rows);
+  const fileUnit = findMostFrequent(rows.map((row) => row.unit).filter(Boolean)) ?? answers.unit;
+  if (!fileUnit) return createUnitQuestion(workouts);
+
+  const { exerciseIds, createdExercises } = yield* resolveExercises({
+    rows,
+    library: exercises,
+    fileUnit,
+    mayHoldConversions: file.source !== 'setlight',
+    now,
+  });
+  const { fileSessions, newSessions } = yield* buildSessions({
+    workouts,
+    exerciseIds,
+    storedSessions: sessions,
+  });
+  if (newSessions.length > 0 && storedSetCount + countSets(newSessions) > MAX_HISTORY_SET_COUNT) {
+    return createErrorResult('tooManySets', { maxSetCount: MAX_HISTORY_SET_COUNT });
+  }
+
+  const preview = buildPreview({
+    ...fileSummary,
+    fileSessions,
+    newSessions,
+    library: exercises,
+    createdExercises,
+    now,
+    getDayName,
+  });
+  return { preview };
+}
+
+/** Runs `importCsvInSteps` without pausing. */
+export function importCsv(input) {
+  return runToCompletion(importCsvInSteps(input));
+}

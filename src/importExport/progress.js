@@ -1,0 +1,24 @@
+/** Calls `visit` on every value. After each `chunkSize` values it yields a fraction in `range`. */
+export function* visitInChunks(values, { chunkSize, range: [start, end] }, visit) {
+  for (let index = 0; index < values.length; index += chunkSize) {
+    values.slice(index, index + chunkSize).forEach(visit);
+    yield start + (end - start) * Math.min(1, (index + chunkSize) / values.length);
+  }
+}
+
+/** Runs a generator without pausing and returns its result. */
+export function runToCompletion(steps) {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** The part of the progress bar that each stage of a CSV import fills. */
+export const PROGRESS_RANGES = {
+  rows: [0, 0.55],
+  sessions: [0.55, 0.7],
+  names: [0.7, 0.75],
+  units: [0.75, 0.8],
+  exercises: [0.8, 0.85],
+  records: [0.85, 1],
+};

@@ -1,0 +1,66 @@
+import { getSearchKey } from '../../utils/text';
+import { groupBy } from '../collections';
+import { getMatchKey } from '../names';
+
+const MIN_SESSION_COUNT = 2;
+const MIN_SIMILARITY = 0.5;
+
+// The names that apps give an empty workout: "Evening Workout", "Entrenamiento por la tarde".
+const GENERIC_WORD = new RegExp(
+  `^(${[
+    'workout|training|session|gym|new|empty|quick|early|late|morning|midday|noon|afternoon|evening|night',
+    'entrenamiento|entreno|sesion|nuevo|por|la|de|del|al|a|manana|mediodia|tarde|noche|madrugada|temprano|matutino|vespertino|nocturno',
+    '(morgen|mittag|vormittag|nachmittag|abend|nacht)s?(training|workout)?|fruh|am',
+    'entrainement|seance|du|l|matin|matinal|midi|apres|soir|nuit',
+    'treino|treinamento|da|manha|noite',
+  ].join('|')})$`,
+);
+
+function isGenericName(name) {
+  // Emoji and punctuation carry no meaning here: Hevy writes "Morning workout ☀️".
+  const words = getSearchKey(name).match(/[\p{L}\d]+/gu) ?? [];
+  return words.every((word) => GENERIC_WORD.test(word));
+}
+
+/** Returns the Dice coefficient of the exercises of two sessions, from 0 to 1. */
+function getSimilarity(first, second) {
+  const exerciseIds = new Set(first.exercises.map((entry) => entry.exerciseId));
+  const commonCount = second.exercises.filter((entry) => exerciseIds.has(entry.exerciseId)).length;
+  return (2 * commonCount) / (first.exercises.length + second.exercises.length);
+}
+
+function findSimilarGroup(groups, session) {
+  let best = { group: undefined, similarity: MIN_SIMILARITY };
+  for (const group of groups) {
+    const similarity =
+      group.sessions.reduce((sum, member) => sum + getSimilarity(member, session), 0) /
+      group.sessions.length;
+    if (similarity > best.similarity) best = { group, similarity };
+  }
+  return best.group;
+}
+
+/**
+ * Groups `sessions` (newest first) into repeated days: by name, or by similar exercises when the
+ * name is missing, generic or used once. Returns `[{ name, sessions }]`; `name` may be null.
+ */
+export function groupRoutineDays(sessions) {
+  const namedSessions = sessions.filter((session) => !isGenericName(session.dayName));
+  const groups = [...groupBy(namedSessions, (session) => getMatchKey(session.dayName)).values()]
+    .filter((members) => members.length >= MIN_SESSION_COUNT)
+    .map((members) => ({ name: members[0].dayName, sessions: members }));
+
+  const groupedSessions = new Set(groups.flatMap((group) => group.sessions));
+  for (const session of sessions.filter((candidate) => !groupedSessions.has(candidate))) {
+    const group = findSimilarGroup(groups, session);
+    if (group) group.sessions.push(session);
+    else groups.push({ name: null, sessions: [session] });
+  }
+
+  return groups
+    .filter((group) => group.sessions.length >= MIN_SESSION_COUNT)
+    .map(({ name, sessions: members }) => ({
+      name,
+      sessions: sessions.filter((session) => members.includes(session)),
+    }));
+}

@@ -1,0 +1,98 @@
+import { getSearchKey } from '../../utils/text';
+import { parseUnit } from '../values/parseNumbers';
+
+export const REQUIRED_COLUMNS = ['date', 'exercise', 'weight', 'reps'];
+
+// Header names as `getHeaderKey` returns them. When a file has several, the first listed wins.
+const COLUMN_ALIASES = {
+  date: ['date', 'start time', 'fecha', 'datum', 'workout date', 'date time', 'day', 'dia'],
+  endTime: ['end time'],
+  workout: [
+    'workout name',
+    'nombre de entrenamiento',
+    'nombre del entrenamiento',
+    'nom de l entrainement',
+    'title',
+    'workout',
+    'entrenamiento',
+    'routine',
+    'rutina',
+    'session',
+    'sesion',
+    'day',
+    'dia',
+  ],
+  duration: ['workout duration', 'duration sec', 'duration', 'duracion', 'dauer', 'duree'],
+  exercise: [
+    'exercise name',
+    'exercise title',
+    'nombre del ejercicio',
+    'name der ubung',
+    'nom de l exercice',
+    'exercise',
+    'exercises',
+    'ejercicio',
+    'ejercicios',
+    'lift',
+    'movement',
+  ],
+  category: ['category', 'categoria', 'muscle', 'muscle group', 'musculo', 'grupo muscular'],
+  setOrder: ['set order', 'orden de la serie', 'reihenfolge festlegen', 'ordre de la serie'],
+  setType: ['set type', 'kind', 'tipo de serie', 'set', 'serie'],
+  isWarmup: ['iswarmup', 'is warmup', 'warmup', 'warm up', 'calentamiento'],
+  setCount: ['sets', 'series'],
+  weight: ['weight', 'peso', 'gewicht', 'poids', 'load', 'carga'],
+  unit: ['weight unit', 'unit', 'units', 'unidad', 'unidades', 'unidad de peso'],
+  reps: ['reps', 'rep', 'repetitions', 'repeticiones', 'repes', 'wiederh', 'wiederholungen'],
+  feel: ['feel'],
+  isReduced: ['reduced'],
+  state: ['state'],
+};
+
+function getHeaderKey(cell) {
+  return getSearchKey(cell.replace(/([a-z])([A-Z])(?=[a-z])/g, '$1 $2'))
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}
+
+/** Splits a header such as `weight kg`, `peso en kg` or `kg` into its name and its unit. */
+function splitHeaderUnit(key) {
+  const words = key.split(' ');
+  const unit = parseUnit(words.pop());
+  if (!unit) return { name: key, unit };
+  return { name: words.filter((word) => !/^(in|en)$/.test(word)).join(' ') || 'weight', unit };
+}
+
+function detectSource(columns, names) {
+  if ('isReduced' in columns && 'feel' in columns) return 'setlight';
+  if ('setOrder' in columns) return 'strong';
+  if (names.includes('exercise title')) return 'hevy';
+  if ('isWarmup' in columns && names.includes('multiplier')) return 'fitbod';
+  if ('category' in columns && names.includes('distance unit')) return 'fitNotes';
+  return 'spreadsheet';
+}
+
+/**
+ * Reads `fields` as a header. Returns `{ source, columns, unit, width }`: the index of each
+ * recognized column, the unit in the weight column's name, and the number of named columns.
+ */
+export function readHeader(fields) {
+  const headers = fields.map((field) => splitHeaderUnit(getHeaderKey(field)));
+  const names = headers.map((header) => header.name);
+  const columns = {};
+  for (const [column, aliases] of Object.entries(COLUMN_ALIASES)) {
+    const index = aliases
+      .map((alias) => names.indexOf(alias))
+      .find((candidate) => candidate !== -1 && !Object.values(columns).includes(candidate));
+    if (index !== undefined) columns[column] = index;
+  }
+  const source = detectSource(columns, names);
+  // In a spreadsheet, a duration may be that of a set, in any unit.
+  if (source === 'spreadsheet') delete columns.duration;
+  return {
+    source,
+    columns,
+    unit: headers[columns.weight]?.unit ?? null,
+    width: fields.map((field) => field.trim() !== '').lastIndexOf(true) + 1,
+  };
+}

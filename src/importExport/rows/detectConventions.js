@@ -1,0 +1,54 @@
+import { memoize } from '../collections';
+import { createQuestionResult } from '../results';
+import { parseDate } from '../values/parseDate';
+import { detectDecimalMark, parseWeight } from '../values/parseNumbers';
+import {
+  detectDateOrder,
+  formatCalendarDate,
+  hasTimesOfDay,
+  isAmbiguousDate,
+  resolveDate,
+} from '../values/resolveDates';
+
+function createDateOrderQuestion(dateTexts, readDate) {
+  const example = dateTexts.find((text) => isAmbiguousDate(readDate(text)));
+  // A file that mixes 25/03 with 03/26 may have no date that reads both ways.
+  if (example === undefined) return null;
+  const { dayFirst, monthFirst } = readDate(example);
+  return createQuestionResult('dateOrder', {
+    example: example.trim(),
+    dayFirstDate: formatCalendarDate(dayFirst),
+    monthFirstDate: formatCalendarDate(monthFirst),
+  });
+}
+
+/**
+ * Decides from all `rows` how the file writes dates and numbers. Returns `{ question }`, or
+ * `{ readTime, readWeight }`, which turn a cell into the result of `resolveDate` or `parseWeight`.
+ */
+export function detectConventions({ rows, delimiter, answers }) {
+  const allDateTexts = new Set();
+  const weightTexts = new Set();
+  for (const row of rows) {
+    allDateTexts.add(row.workout.dateText);
+    weightTexts.add(row.weightText);
+  }
+
+  const readDate = memoize(parseDate);
+  const dateTexts = [...allDateTexts].filter((text) => readDate(text));
+  const dates = dateTexts.map(readDate);
+  const dateOrder = detectDateOrder(dates) ?? answers.dateOrder;
+  const question = dateOrder ? null : createDateOrderQuestion(dateTexts, readDate);
+  if (question) return question;
+
+  const hasTimes = hasTimesOfDay(dates);
+  const decimalMark = detectDecimalMark([...weightTexts]) ?? (delimiter === ';' ? ',' : '.');
+  return {
+    readTime: memoize((text) => {
+      const date = readDate(text);
+      const order = dateOrder ?? (date?.dayFirst ? 'dayFirst' : 'monthFirst');
+      return resolveDate(date, { dateOrder: order, hasTimes });
+    }),
+    readWeight: memoize((text) => parseWeight(text, decimalMark)),
+  };
+}

@@ -1,0 +1,77 @@
+import { MINUTE_MS, toIsoString } from '../../utils/time';
+import { groupBy } from '../collections';
+import { createStableId } from '../createStableId';
+
+/** Seconds are left out, because a spreadsheet drops them when it saves the file. */
+export function getBaseSessionId({ start, nameKey }) {
+  return createStableId('s', `${Math.floor(start.wallClock / MINUTE_MS)}|${nameKey}`);
+}
+
+function buildSets(rows, sessionExerciseId) {
+  const sets = [];
+  for (const { weight, reps, unit, label, setCount } of rows) {
+    for (let count = 0; count < setCount; count += 1) {
+      const set = {
+        id: `${sessionExerciseId}.${sets.length}`,
+        sessionExerciseId,
+        index: sets.length,
+        weight,
+        reps,
+        unit,
+        kind: label === 'extra' ? 'working' : label,
+        confirmedAt: null,
+      };
+      if (label === 'extra') set.isExtra = true;
+      sets.push(set);
+    }
+  }
+  return sets;
+}
+
+function buildSessionExercise({ sessionId, exerciseId, order, rows }) {
+  const id = `${sessionId}.${order}`;
+  return {
+    id,
+    sessionId,
+    exerciseId,
+    order,
+    routineItemId: null,
+    substitutedFromId: null,
+    status: 'done',
+    item: null,
+    plannedSets: null,
+    targetReps: null,
+    suggestedWeight: null,
+    reason: null,
+    jumpOffered: false,
+    jumpAccepted: false,
+    isReduced: rows.some((row) => row.isReduced),
+    startedAt: null,
+    endedAt: null,
+    sets: buildSets(rows, id),
+  };
+}
+
+/** Builds the Session record of a workout. `exerciseIds` maps the file's exercise names to ids. */
+export function buildSession({ id, workout, exerciseIds }) {
+  const { start, duration, state } = workout;
+  const rowsByExerciseId = groupBy(workout.rows, (row) => exerciseIds.get(row.exerciseName));
+  const session = {
+    id,
+    routineDayId: null,
+    checkInId: null,
+    dayName: workout.name,
+    date: start.date,
+    startedAt: toIsoString(start.timestamp),
+    endedAt: duration === null ? null : toIsoString(start.timestamp + duration),
+    state,
+    source: 'import',
+    feel: workout.feel,
+    exercises: [...rowsByExerciseId].map(([exerciseId, rows], order) =>
+      buildSessionExercise({ sessionId: id, exerciseId, order, rows }),
+    ),
+  };
+  if (start.isDateOnly) session.isDateOnly = true;
+  if (state === 'abandoned') session.isSaveOfferDismissed = true;
+  return session;
+}

@@ -1,0 +1,66 @@
+import { isWithinLimit, LIMITS } from '../../constants/limits';
+import { ABANDON_AFTER_HOURS } from '../../constants/rules';
+import { HOUR_MS } from '../../utils/time';
+import { memoize } from '../collections';
+import { getMatchKey, shortenName } from '../names';
+import { PROGRESS_RANGES, visitInChunks } from '../progress';
+import { parseDuration } from '../values/parseDuration';
+import { parseFeel, parseSessionState } from '../values/parseLabels';
+
+const CHUNKS = { chunkSize: 2000, range: PROGRESS_RANGES.sessions };
+
+/** Returns null for a missing duration and for that of a workout that was left running. */
+function readDuration(cells, start, readTime) {
+  if (start.isDateOnly) return null;
+  const end = cells.endText ? readTime(cells.endText) : null;
+  const duration = end ? end.timestamp - start.timestamp : parseDuration(cells.durationText);
+  return duration > 0 && duration <= ABANDON_AFTER_HOURS * HOUR_MS ? duration : null;
+}
+
+/**
+ * Fills in each row's weight and groups the valid rows by start time and workout name. Returns
+ * `[{ start, name, nameKey, duration, feel, state, rows }]`, oldest first.
+ */
+export function* groupWorkouts({ rows, conventions: { readTime, readWeight }, skipLog }) {
+  const workouts = new Map();
+  const readNameKey = memoize((name) => getMatchKey(shortenName(name)));
+  const readFeel = memoize(parseFeel);
+  const readState = memoize(parseSessionState);
+
+  const findWorkout = memoize((cells) => {
+    const start = readTime(cells.dateText);
+    if (!start) return null;
+    const nameKey = readNameKey(cells.name);
+    const key = `${start.wallClock}|${nameKey}`;
+    if (!workouts.has(key)) {
+      workouts.set(key, {
+        start,
+        name: shortenName(cells.name),
+        nameKey,
+        duration: readDuration(cells, start, readTime),
+        feel: readFeel(cells.feelText),
+        state: readState(cells.stateText),
+        rows: [],
+      });
+    }
+    return workouts.get(key);
+  });
+
+  yield* visitInChunks(rows, CHUNKS, (row) => {
+    const workout = findWorkout(row.workout);
+    const { weight, unit } = readWeight(row.weightText);
+    if (!workout) {
+      skipLog.add('invalidDate', row.rowNumber);
+    } else if (!isWithinLimit(weight, LIMITS.weight)) {
+      skipLog.add('invalidWeight', row.rowNumber);
+    } else {
+      row.weight = weight;
+      row.unit = unit ?? row.unit;
+      workout.rows.push(row);
+    }
+  });
+
+  return [...workouts.values()]
+    .filter((workout) => workout.rows.length > 0)
+    .sort((first, second) => first.start.timestamp - second.start.timestamp);
+}

@@ -1,0 +1,48 @@
+import { getSearchKey } from '../../utils/text';
+
+const DECIMAL = /^\+?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
+const GROUPED_THOUSANDS = /^[1-9]([.,])\d{3}$/;
+const WEIGHT_WITH_UNIT = /^(.*\d) ?([a-z]+)\.?$/;
+const NO_LOAD = /^(|-|–|—|bw|body ?weight|peso corporal|n\/?a|null|nan)$/;
+const MAX_TEXT_LENGTH = 40;
+
+/** Returns 'kg', 'lb' or null. */
+export function parseUnit(cell) {
+  const text = getSearchKey(cell);
+  if (/^(kgs?|kilos?|kilogram(me|o)?s?)\.?$/.test(text)) return 'kg';
+  return /^(lbs?|pounds?|libras?)\.?$/.test(text) ? 'lb' : null;
+}
+
+/** Parses a non-negative number with a decimal point or comma. Anything else is NaN. */
+export function parseDecimal(cell) {
+  const text = cell.trim();
+  return DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
+}
+
+/** Returns the decimal mark that the unambiguous `cells` use, or null when none has one. */
+export function detectDecimalMark(cells) {
+  const cell = cells.find((text) => /\d[.,](\d{1,2}|\d{4,})(?![\d.,])/.test(text));
+  if (cell === undefined) return null;
+  return cell.lastIndexOf(',') > cell.lastIndexOf('.') ? ',' : '.';
+}
+
+/**
+ * Returns `{ weight, unit }`. `weight` is 0 for no load and NaN when unreadable; `unit` is null
+ * unless the cell states one. `decimalMark` decides whether 1,250 is a fraction or a thousand.
+ */
+export function parseWeight(cell, decimalMark) {
+  const text = getSearchKey(cell);
+  if (text.length > MAX_TEXT_LENGTH) return { weight: NaN, unit: null };
+  if (NO_LOAD.test(text)) return { weight: 0, unit: null };
+  const [, numberText = text, unitText] = WEIGHT_WITH_UNIT.exec(text) ?? [];
+  const unit = unitText ? parseUnit(unitText) : null;
+  if (unitText && !unit) return { weight: NaN, unit };
+  const mark = GROUPED_THOUSANDS.exec(numberText)?.[1];
+  const isGrouped = mark !== undefined && mark !== decimalMark;
+  return { weight: parseDecimal(isGrouped ? numberText.replace(mark, '') : numberText), unit };
+}
+
+/** Returns the completed reps: 0 for an empty cell and NaN when unreadable. */
+export function parseReps(cell) {
+  return NO_LOAD.test(getSearchKey(cell)) ? 0 : Math.floor(parseDecimal(cell));
+}
