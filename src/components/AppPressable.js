@@ -3,7 +3,14 @@ import { Pressable } from 'react-native';
 import { useStyles } from '../theme/ThemeContext';
 
 /** The base of every control: a required accessibility `label`, a full target, pressed feedback. */
-export function AppPressable({ label, role = 'button', isDisabled = false, style, ...props }) {
+export function AppPressable({
+  label,
+  role = 'button',
+  isDisabled = false,
+  isBusy = false,
+  style,
+  ...props
+}) {
   const styles = useStyles(createStyles);
   if (typeof label !== 'string') {
     throw new TypeError(`AppPressable: label must be a string, received ${label}`);
@@ -13,7 +20,8 @@ export function AppPressable({ label, role = 'button', isDisabled = false, style
     <Pressable
       role={role}
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       style={({ pressed }) => [
         styles.target,
         style,

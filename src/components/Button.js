@@ -35,8 +35,8 @@ export function Button({
   return (
     <AppPressable
       label={accessibilityLabel}
-      aria-busy={isBusy}
-      isDisabled={isDisabled || isBusy}
+      isDisabled={isDisabled}
+      isBusy={isBusy}
       style={[
         styles.button,
         background && [
@@ -73,7 +73,7 @@ function createStyles({ radius, spacing }) {
       gap: spacing.sm,
       paddingVertical: spacing.xs,
     },
-    filled: { paddingHorizontal: spacing.lg, borderRadius: radius.button },
+    filled: { paddingHorizontal: 14, borderRadius: radius.button },
     fullSize: { minHeight: 54 },
     label: { flexShrink: 1 },
   };

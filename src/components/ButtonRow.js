@@ -21,6 +21,6 @@ export function ButtonRow({ style, children }) {
 function createStyles({ spacing }) {
   return {
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    cell: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
+    cell: { flexGrow: 1, minWidth: '25%', maxWidth: '100%' },
   };
 }

@@ -40,7 +40,7 @@ function createStyles({ colors, radius, spacing }) {
       justifyContent: 'center',
       gap: spacing.xs,
       maxWidth: '100%',
-      paddingHorizontal: 14,
+      paddingHorizontal: 13,
       borderRadius: radius.pill,
       backgroundColor: colors.surfaceRaised,
     },

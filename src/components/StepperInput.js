@@ -7,6 +7,8 @@ import { AppTextInput } from './AppTextInput';
 
 const FONT_SIZES = { large: 28, compact: 21 };
 const MIN_FONT_SIZE = 14;
+const CAPTION_HEIGHT = 16;
+const VERTICAL_PADDING = 16;
 
 /** An upper bound on the mean width of the characters of a number in Barlow Bold, in em. */
 const CHARACTER_WIDTH = 0.56;
@@ -33,8 +35,8 @@ export function StepperInput({
     frameWidth - 2 * sideMargin,
     FONT_SIZES[size] * fontScale,
   );
-  const captionHeight = caption ? 16 * fontScale : 0;
-  const height = FONT_SIZES[size] * fontScale + captionHeight + 16;
+  const captionHeight = CAPTION_HEIGHT * fontScale;
+  const height = FONT_SIZES[size] * fontScale + captionHeight + VERTICAL_PADDING;
 
   return (
     <View style={{ marginHorizontal: sideMargin }}>
@@ -44,7 +46,7 @@ export function StepperInput({
         enterKeyHint="done"
         selectTextOnFocus
         allowFontScaling={false}
-        style={[styles.input, { fontSize, height, paddingBottom: captionHeight }]}
+        style={[styles.input, { fontSize, height, paddingBottom: caption ? captionHeight : 0 }]}
         {...inputProps}
       />
       {Boolean(caption) && (
@@ -66,7 +68,7 @@ export function StepperInput({
 
 function createStyles({ fonts }) {
   return {
-    input: { width: '100%', minHeight: 48, fontFamily: fonts.bold, textAlign: 'center' },
+    input: { width: '100%', fontFamily: fonts.bold, textAlign: 'center' },
     caption: { position: 'absolute', bottom: 5, pointerEvents: 'none' },
   };
 }

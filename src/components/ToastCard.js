@@ -43,7 +43,7 @@ function createStyles({ colors, floatingShadow, isDark, radius, spacing }) {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      minHeight: 56,
+      minHeight: 62,
       marginHorizontal: spacing.lg,
       paddingHorizontal: spacing.lg,
       borderRadius: radius.card,

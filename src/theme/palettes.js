@@ -19,7 +19,7 @@ export const DARK_COLORS = {
   onGreen: '#0A1628',
   yellow: '#FFC53D',
   yellowFill: '#FFC53D',
-  yellowTint: '#383837',
+  yellowTint: '#3A3524',
   onYellow: '#0A1628',
   red: '#FF7076',
   redFill: '#FF7076',

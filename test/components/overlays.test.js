@@ -53,7 +53,7 @@ test("closes a sheet with the platform's back action", async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const triggerBack = Platform.select({
     android: () => act(() => addEventListener.mock.lastCall[1]()),
-    ios: () => fireEvent(screen.getByText('Upper A'), 'accessibilityEscape'),
+    ios: () => fireEvent(screen.getByLabelText('Upper A').parent, 'accessibilityEscape'),
   });
   await openMenu();
 
