@@ -1,0 +1,21 @@
+function getMessageName({ code, params }, exercise) {
+  if (code !== 'jump') return code;
+  if (exercise.isAssisted) return 'jumpAssisted';
+  return params.weight === 0 ? 'jumpUnloaded' : 'jump';
+}
+
+/** "Lower back, Knee" */
+export function describeZones(zones, t) {
+  return zones.map((zone) => t(`common.zone.${zone}`)).join(', ');
+}
+
+/** Renders a plan's `{ code, params }` as its one-line reason in the current language. */
+export function describeReason(reason, exercise, { t, format }) {
+  const { weight, unit, change, zones } = reason.params;
+  return t(`reason.${getMessageName(reason, exercise)}`, {
+    ...reason.params,
+    weight: unit && format.formatLoad(weight, exercise, unit),
+    change: change && t(`reason.change.${change}`),
+    zones: zones && describeZones(zones, t),
+  });
+}

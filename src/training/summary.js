@@ -1,0 +1,89 @@
+import { canBeBaseline, getCountedRows } from './baseline';
+import { hasTakenJump } from './jump';
+import { planFromHistory } from './planFromHistory';
+import { PREVIEW_CHECK_IN } from './readiness';
+import { compareLoads, compareSets, getTopSet } from './records';
+
+function getBestSet(sessions, exercise) {
+  const exerciseSets = [];
+  for (const session of sessions) {
+    if (session.state !== 'finished') continue;
+    for (const { exerciseId, sets } of session.exercises) {
+      if (exerciseId === exercise.id) exerciseSets.push(...sets);
+    }
+  }
+  return getTopSet(exerciseSets, exercise);
+}
+
+/** Returns the reps gained over `lastRows`, comparing set by set where the weight is equal. */
+function getRepGain(rows, lastRows) {
+  return rows.reduce((gain, row, index) => {
+    const lastRow = lastRows[index];
+    return lastRow?.weight === row.weight ? gain + row.reps - lastRow.reps : gain;
+  }, 0);
+}
+
+function getLiftHighlight({ sessionExercise, exercise, earlierSessions, repGain }) {
+  const set = getTopSet(sessionExercise.sets, exercise);
+  const bestSet = getBestSet(earlierSessions, exercise);
+  if (!bestSet) return { type: 'firstPerformance', set };
+
+  const isHeaviest = compareLoads(set, bestSet, exercise) > 0;
+  if (hasTakenJump(sessionExercise)) return { type: 'jumpTaken', set, isRecord: isHeaviest };
+  if (isHeaviest) return { type: 'weightRecord', set };
+  const isRecord = compareSets(set, bestSet, exercise) > 0;
+  if (repGain > 0) return { type: 'repsGained', set, repCount: repGain, isRecord };
+  return isRecord ? { type: 'repRecord', set } : null;
+}
+
+function getNextTimeHighlight(nextPlan, isBaseline) {
+  const { code, params } = nextPlan.reason;
+  if (code === 'jump') {
+    const { jumpWeight: weight, unit } = params;
+    return { type: isBaseline ? 'jumpEarned' : 'jumpWaiting', weight, unit };
+  }
+  if (code === 'jumpWithheld') return { type: 'jumpWithheld' };
+  return !isBaseline && nextPlan.lastRows.length > 0
+    ? { type: 'baselineKept', rows: nextPlan.rows }
+    : null;
+}
+
+function getExerciseHighlights(context, sessionExercise) {
+  const { session, earlierSessions, routineDays, exercisesById } = context;
+  const exercise = exercisesById.get(sessionExercise.exerciseId);
+  const { routineItemId } = sessionExercise;
+  const routineItem = routineDays
+    .flatMap((day) => day.items)
+    .find(({ id }) => id === routineItemId);
+  const item = {
+    ...(routineItem ?? sessionExercise.item),
+    startWeight: sessionExercise.item.startWeight,
+  };
+  const planAfter = (sessions) =>
+    planFromHistory(
+      { sessions, routineDays },
+      { routineItemId, item, exercise, checkIn: PREVIEW_CHECK_IN },
+    );
+
+  const isBaseline = canBeBaseline(sessionExercise);
+  const rows = getCountedRows({ ...sessionExercise, source: session.source }, item, exercise);
+  const repGain = getRepGain(rows, planAfter(earlierSessions).lastRows);
+  const highlights = [
+    isBaseline && getLiftHighlight({ sessionExercise, exercise, earlierSessions, repGain }),
+    getNextTimeHighlight(planAfter([session, ...earlierSessions]), isBaseline),
+  ];
+  return { sessionExercise, exercise, highlights: highlights.filter(Boolean) };
+}
+
+/**
+ * Returns `{ sessionExercise, exercise, highlights }` for each exercise of the finished `session`
+ * that has something to report, derived from the logs up to that session.
+ */
+export function getSessionHighlights({ sessions, routineDays }, { session, exercisesById }) {
+  const earlierSessions = sessions.slice(sessions.indexOf(session) + 1);
+  const context = { session, earlierSessions, routineDays, exercisesById };
+  return session.exercises
+    .filter(({ sets }) => sets.some((set) => set.kind === 'working'))
+    .map((sessionExercise) => getExerciseHighlights(context, sessionExercise))
+    .filter(({ highlights }) => highlights.length > 0);
+}
