@@ -1,0 +1,92 @@
+// Maps the store's data to documents, a Map from storage key to records, and back.
+
+import { groupBy } from '../utils/collections';
+import { flattenSessions, nestSessions, sortCheckIns, sortSessions } from '../utils/sessionRecords';
+import { getCollection, getMonth, serializeDocument, SESSION_COLLECTIONS } from './documentFormat';
+
+// Android cannot read back a value over about 2 MB. The margin leaves room for later sessions.
+const MAX_DOCUMENT_BYTES = 1.5 * 1024 * 1024;
+
+export const EMPTY_DATA = {
+  settings: null,
+  exercises: [],
+  routineDays: [],
+  checkIns: [],
+  sessions: [],
+};
+
+/** Returns `[month, records]` for each month in which the two arrays hold different references. */
+function getChangedMonths(previousRecords, records, dateField) {
+  if (previousRecords === records) return [];
+  const getRecordMonth = (record) => record[dateField].slice(0, 7);
+  const previousGroups = groupBy(previousRecords, getRecordMonth);
+  const groups = groupBy(records, getRecordMonth);
+  return [...new Set([...previousGroups.keys(), ...groups.keys()])]
+    .map((month) => [month, groups.get(month) ?? []])
+    .filter(([month, group]) => {
+      const previousGroup = previousGroups.get(month) ?? [];
+      return (
+        previousGroup.length !== group.length ||
+        group.some((record, index) => record !== previousGroup[index])
+      );
+    });
+}
+
+/** Returns the documents of `data` that may differ from those of `previousData`. */
+export function getChangedDocuments(previousData, data) {
+  const documents = new Map();
+  if (data.settings !== previousData.settings) {
+    documents.set('settings', [{ id: 'settings', ...data.settings }]);
+  }
+  for (const key of ['exercises', 'routineDays']) {
+    if (data[key] !== previousData[key]) documents.set(key, data[key]);
+  }
+  for (const [month, group] of getChangedMonths(previousData.checkIns, data.checkIns, 'date')) {
+    documents.set(`checkIns:${month}`, group);
+  }
+  const sessionMonths = getChangedMonths(previousData.sessions, data.sessions, 'startedAt');
+  for (const [month, group] of sessionMonths) {
+    const collections = flattenSessions(group);
+    for (const name of SESSION_COLLECTIONS) documents.set(`${name}:${month}`, collections[name]);
+  }
+  return documents;
+}
+
+/** Returns the key of a document that would grow too large to read back, or null. */
+export function findOversizedDocument(previousData, data) {
+  const encoder = new TextEncoder();
+  for (const [key, records] of getChangedDocuments(previousData, data)) {
+    if (encoder.encode(serializeDocument(records)).length > MAX_DOCUMENT_BYTES) return key;
+  }
+  return null;
+}
+
+/** Returns the `data` that `documents` hold, and as `orphanDocuments` the parentless records. */
+export function joinDocuments(documents, defaultSettings) {
+  const getRecords = (key) => documents.get(key) ?? [];
+  const keys = [...documents.keys()].sort();
+  const sessionKeys = keys.filter((key) => SESSION_COLLECTIONS.includes(getCollection(key)));
+  const checkInKeys = keys.filter((key) => getCollection(key) === 'checkIns');
+
+  const orphanDocuments = new Map();
+  const sessions = [...new Set(sessionKeys.map(getMonth))].reverse().flatMap((month) => {
+    const { sessions: monthSessions, orphans } = nestSessions({
+      sessions: getRecords(`sessions:${month}`),
+      sessionExercises: getRecords(`sessionExercises:${month}`),
+      setLogs: getRecords(`setLogs:${month}`),
+    });
+    orphanDocuments.set(`sessionExercises:${month}`, orphans.sessionExercises);
+    orphanDocuments.set(`setLogs:${month}`, orphans.setLogs);
+    return monthSessions;
+  });
+
+  const { id: _id, ...storedSettings } = getRecords('settings')[0] ?? {};
+  const data = {
+    settings: { ...defaultSettings, ...storedSettings },
+    exercises: getRecords('exercises'),
+    routineDays: getRecords('routineDays'),
+    checkIns: sortCheckIns(checkInKeys.flatMap(getRecords)),
+    sessions: sortSessions(sessions),
+  };
+  return { data, orphanDocuments };
+}
