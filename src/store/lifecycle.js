@@ -1,9 +1,75 @@
-export async function startApp(store) {
-  const unsubscribe = store.subscribe((state, previousState) => {
-    if (state.settings.language !== previousState.settings.language) {
-      store.i18n.changeLanguage(state.settings.language);
-    }
+import { SECOND_MS } from '../utils/time';
+import { createNotificationSync } from './createNotificationSync';
+import { refreshNotificationPermissions } from './notificationActions';
+import { selectActiveSession, selectData } from './selectors';
+import { refreshDate } from './sessionActions';
+import { replaceData, retryStorage } from './storageActions';
+import { showToast } from './toastActions';
+
+const REFRESH_INTERVAL_MS = 15 * SECOND_MS;
+
+/** Calls `listener` whenever one of `selectors` gives a new value. Returns the unsubscriber. */
+function watchState(store, selectors, listener) {
+  const select = () => selectors.map((selector) => selector(store.getState()));
+  let lastValues = select();
+  return store.subscribe(() => {
+    const values = select();
+    if (values.every((value, index) => value === lastValues[index])) return;
+    lastValues = values;
+    listener(...values);
   });
+}
+
+function watchNotificationInputs(store, syncNotifications) {
+  const selectors = [
+    selectActiveSession,
+    (state) => state.settings,
+    (state) => state.notificationStatus.permission,
+    (state) => state.notificationStatus.exactAlarmPermission,
+  ];
+  return watchState(store, selectors, syncNotifications);
+}
+
+function watchWriteFailures(store) {
+  return watchState(store, [(state) => state.storageStatus.failedWriteCount > 0], (isFailing) => {
+    if (isFailing) showToast(store, { type: 'error', messageKey: 'storage.writeFailed' });
+  });
+}
+
+/**
+ * Loads the data, then keeps storage, notifications, the language and today's date in step with
+ * the state and the clock. Resolves to a function that stops all of that.
+ */
+export async function startApp(store) {
+  const { repository, services, i18n } = store;
+  const data = await repository.load(store.getState().settings);
+  const unsubscribers = [
+    watchState(store, [selectData], repository.save),
+    watchState(store, [(state) => state.settings.language], (language) =>
+      i18n.changeLanguage(language),
+    ),
+    watchWriteFailures(store),
+  ];
+  replaceData(store, data);
   store.setState({ isLoaded: true });
-  return unsubscribe;
+
+  const syncNotifications = createNotificationSync(store);
+  async function refreshNotifications() {
+    await refreshNotificationPermissions(store);
+    await syncNotifications();
+  }
+  function refreshState() {
+    refreshDate(store);
+    retryStorage(store);
+  }
+
+  const intervalId = setInterval(refreshState, REFRESH_INTERVAL_MS);
+  unsubscribers.push(
+    () => clearInterval(intervalId),
+    watchNotificationInputs(store, syncNotifications),
+    services.clock.subscribeToForeground(refreshState),
+    services.clock.subscribeToForeground(refreshNotifications),
+  );
+  refreshNotifications();
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -3,6 +3,7 @@ import common from './common.json';
 import history from './history.json';
 import importHistory from './import.json';
 import library from './library.json';
+import notification from './notification.json';
 import onboarding from './onboarding.json';
 import reason from './reason.json';
 import routine from './routine.json';
@@ -19,6 +20,7 @@ export default {
   history,
   import: importHistory,
   library,
+  notification,
   onboarding,
   reason,
   routine,

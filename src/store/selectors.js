@@ -1,0 +1,42 @@
+import { getDueDay } from '../training/dueDay';
+import { indexById } from '../utils/collections';
+import { createSelector } from './createSelector';
+
+export const selectSettings = (state) => state.settings;
+export const selectExercises = (state) => state.exercises;
+export const selectRoutineDays = (state) => state.routineDays;
+export const selectCheckIns = (state) => state.checkIns;
+export const selectSessions = (state) => state.sessions;
+export const selectToday = (state) => state.today;
+export const selectStorageStatus = (state) => state.storageStatus;
+export const selectNotificationStatus = (state) => state.notificationStatus;
+
+/** Everything that is stored. */
+export const selectData = createSelector(
+  [selectSettings, selectExercises, selectRoutineDays, selectCheckIns, selectSessions],
+  (settings, exercises, routineDays, checkIns, sessions) => ({
+    settings,
+    exercises,
+    routineDays,
+    checkIns,
+    sessions,
+  }),
+);
+
+/** What the training rules read to find an item's performances. */
+export const selectHistory = createSelector(
+  [selectSessions, selectRoutineDays],
+  (sessions, routineDays) => ({ sessions, routineDays }),
+);
+
+/** Holds every exercise that a routine item or a session refers to. */
+export const selectExercisesById = createSelector([selectExercises], indexById);
+
+export const selectCheckInsById = createSelector([selectCheckIns], indexById);
+
+export const selectActiveSession = createSelector(
+  [selectSessions],
+  (sessions) => sessions.find((session) => session.state === 'active') ?? null,
+);
+
+export const selectDueDay = createSelector([selectRoutineDays, selectSessions], getDueDay);

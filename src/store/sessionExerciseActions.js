@@ -1,0 +1,131 @@
+import { DEFAULT_ITEM } from '../constants/records';
+import { createSessionExercise } from '../training/session/applyPlan';
+import { getNextExercise, hasWorkingSet } from '../training/session/progress';
+import { markTrainingLight } from '../training/session/rows';
+import { assignOrder, updateById } from '../utils/collections';
+import {
+  replanActiveSession,
+  replanExercise,
+  updateActiveExercise,
+  updateActiveSession,
+  withExercise,
+} from './activeSession';
+
+function toSkipped(sessionExercise) {
+  return { ...sessionExercise, status: 'skipped' };
+}
+
+function toResumed(state, sessionExercise) {
+  const status = sessionExercise.reason.code === 'trainLight' ? 'light' : 'planned';
+  return replanExercise(state, { ...sessionExercise, status });
+}
+
+function listRoutineItems(state) {
+  return state.routineDays.flatMap((day) => day.items);
+}
+
+export function showExercise(store, sessionExerciseId) {
+  updateActiveSession(store, (session) => ({
+    ...session,
+    currentSessionExerciseId: sessionExerciseId,
+  }));
+}
+
+/** Confirms the jump or keeps the weight. The answer can change until a working set is logged. */
+export function answerJump(store, sessionExerciseId, isAccepted) {
+  updateActiveExercise(store, sessionExerciseId, (current, _exercise, state) =>
+    hasWorkingSet(current)
+      ? current
+      : replanExercise(state, { ...current, isJumpAnswered: true, jumpAccepted: isAccepted }),
+  );
+}
+
+export function trainLight(store, sessionExerciseId) {
+  updateActiveExercise(store, sessionExerciseId, (current, exercise, state) =>
+    replanExercise(state, markTrainingLight(current, exercise)),
+  );
+}
+
+export function skipExercise(store, sessionExerciseId) {
+  updateActiveSession(store, (session) => ({
+    ...withExercise(session, sessionExerciseId, toSkipped),
+    currentSessionExerciseId: getNextExercise(session, sessionExerciseId)?.id ?? sessionExerciseId,
+  }));
+}
+
+export function resumeExercise(store, sessionExerciseId) {
+  updateActiveExercise(store, sessionExerciseId, (current, _exercise, state) =>
+    toResumed(state, current),
+  );
+}
+
+/** Returns what would take the slot of `replaced` if it were swapped for `exerciseId`. */
+export function createSubstitute(state, replaced, exerciseId) {
+  const { sessionId, routineItemId, order } = replaced;
+  const originalId = replaced.substitutedFromId ?? replaced.exerciseId;
+  const routineItem = listRoutineItems(state).find(({ id }) => id === routineItemId);
+  const unplanned = createSessionExercise({
+    sessionId,
+    exerciseId,
+    routineItemId,
+    substitutedFromId: exerciseId === originalId ? null : originalId,
+    item: { ...replaced.item, startWeight: routineItem?.startWeight ?? null },
+    order,
+  });
+  return replanExercise(state, unplanned);
+}
+
+/** Swaps in `exerciseId`. Confirmed sets stay under the replaced exercise. */
+export function swapExercise(store, sessionExerciseId, exerciseId) {
+  updateActiveSession(store, (session, state) => {
+    const replaced = session.exercises.find(({ id }) => id === sessionExerciseId);
+    if (!replaced) return session;
+    const earlier = session.exercises.find(
+      (other) => other.exerciseId === exerciseId && other.routineItemId === replaced.routineItemId,
+    );
+    const substitute = earlier
+      ? toResumed(state, earlier)
+      : createSubstitute(state, replaced, exerciseId);
+    const exercises = session.exercises.flatMap((other) => {
+      if (other === earlier) return [];
+      if (other !== replaced) return [other];
+      return replaced.sets.length > 0 ? [toSkipped(replaced), substitute] : [substitute];
+    });
+    return {
+      ...session,
+      exercises: assignOrder(exercises),
+      currentSessionExerciseId: substitute.id,
+    };
+  });
+}
+
+/** Adds an exercise to this session only, with the sets and range it has in the routine, if any. */
+export function addExerciseForToday(store, exerciseId) {
+  updateActiveSession(store, (session, state) => {
+    const routineItem = listRoutineItems(state).find((item) => item.exerciseId === exerciseId);
+    const unplanned = createSessionExercise({
+      sessionId: session.id,
+      exerciseId,
+      routineItemId: null,
+      item: { ...(routineItem ?? DEFAULT_ITEM), startWeight: null },
+      order: session.exercises.length,
+    });
+    return {
+      ...session,
+      exercises: [...session.exercises, replanExercise(state, unplanned)],
+      currentSessionExerciseId: unplanned.id,
+    };
+  });
+}
+
+/** Remembers whether an exercise with unknown zones loads `zone`. */
+export function answerZoneQuestion(store, { exerciseId, zone, isLoaded }) {
+  const field = isLoaded ? 'loadZones' : 'clearedZones';
+  store.setState((state) => ({
+    exercises: updateById(state.exercises, exerciseId, (exercise) => ({
+      ...exercise,
+      [field]: [...(exercise[field] ?? []), zone],
+    })),
+  }));
+  replanActiveSession(store);
+}
