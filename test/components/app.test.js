@@ -2,11 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { DARK_THEME } from '../../src/theme/themes';
 import { renderApp } from '../support/renderApp';
 
 async function renderOnboardedApp() {
-  await renderApp();
+  const services = await renderApp();
   await fireEvent.press(screen.getByRole('button', { name: 'Accept and start' }));
+  return services;
 }
 
 function emitKeyboardEvent(eventName) {
@@ -59,4 +61,23 @@ test('hides the tab bar only while the keyboard is open', async () => {
 
   await emitKeyboardEvent('keyboardDidHide');
   expect(screen.getAllByRole('tab')).toHaveLength(4);
+});
+
+test('applies stored settings at launch', async () => {
+  const settings = { language: 'es', theme: 'dark' };
+  const setBackgroundColor = jest.fn();
+
+  await renderApp({ data: { settings }, services: { systemUi: { setBackgroundColor } } });
+
+  expect(screen.getByRole('tab', { name: 'Hoy' })).toBeSelected();
+  expect(setBackgroundColor).toHaveBeenLastCalledWith(DARK_THEME.colors.background);
+});
+
+test('skips onboarding on the next launch', async () => {
+  const services = await renderOnboardedApp();
+  await screen.unmount();
+
+  await renderApp({ services });
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });
