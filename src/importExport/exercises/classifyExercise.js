@@ -1,7 +1,10 @@
 import { CATALOG } from '../../constants/catalog';
+import { ZONES } from '../../constants/exercise';
 import { findCatalogEntry } from './findCatalogEntry';
-import { MOVEMENT_RULES, MUSCLE_RULES } from './movementRules';
+import { MOVEMENT_RULES } from './movementRules';
+import { MUSCLE_RULES } from './muscleRules';
 import { parseExerciseName } from './parseExerciseName';
+import { POSTURE_RULES } from './postureRules';
 
 function applyRules(rules, text) {
   const rule = rules.find(([pattern]) => pattern.test(text));
@@ -10,13 +13,17 @@ function applyRules(rules, text) {
   return { ...CATALOG.find((entry) => entry.key === catalogKey), ...overrides };
 }
 
-function findTemplate(parsedName, category) {
-  return (
-    findCatalogEntry(parsedName) ??
-    applyRules(MOVEMENT_RULES, parsedName.text) ??
-    applyRules(MUSCLE_RULES, parsedName.text) ??
-    applyRules(MUSCLE_RULES, parseExerciseName(category).text)
+function findTemplateByKeywords(text, category) {
+  const template =
+    applyRules(MOVEMENT_RULES, text) ??
+    applyRules(MUSCLE_RULES, text) ??
+    applyRules(MUSCLE_RULES, parseExerciseName(category).text);
+  if (!template) return undefined;
+  const postureZones = POSTURE_RULES.filter(([pattern]) => pattern.test(text)).map(
+    ([, zone]) => zone,
   );
+  const zones = [...template.loadZones, ...postureZones];
+  return { ...template, loadZones: ZONES.filter((zone) => zones.includes(zone)) };
 }
 
 function chooseEquipment({ parsedName, template, hasLoad }) {
@@ -31,7 +38,8 @@ function chooseEquipment({ parsedName, template, hasLoad }) {
  */
 export function classifyExercise({ name, category = '', hasLoad = true }) {
   const parsedName = parseExerciseName(name);
-  const template = findTemplate(parsedName, category);
+  const template =
+    findCatalogEntry(parsedName) ?? findTemplateByKeywords(parsedName.text, category);
   return {
     primaryMuscle: template?.primaryMuscle ?? null,
     loadZones: [...(template?.loadZones ?? [])],

@@ -46,7 +46,7 @@ export const MOVEMENT_RULES = [
 
   // Hips and legs
   [
-    /\b(romanian|rumano|romano|rdls?|sldl|stiff|piernas rigidas)\b|(straight|single|one) leg.*deadlift/,
+    /\b(romanian|rumano|romano|rdls?|sldl|stiff leg(ged)?|piernas rigidas)\b|(straight|single|one) leg.*deadlift/,
     'romanianDeadlift',
   ],
   [/\bsumo\b.*deadlift|deadlift.*\bsumo\b|peso muerto.*sumo/, 'sumoDeadlift'],
@@ -55,18 +55,24 @@ export const MOVEMENT_RULES = [
   [/glute ham|\bghr\b/, 'gluteHamRaise'],
   [/reverse nordic|sissy/, 'bodyweightSquat'],
   [/\bnordic/, 'nordicCurl'],
-  [/\b(legs?|hamstrings?|ham|prone) curl|curls? .*(pierna|isquio)|femoral/, 'lyingLegCurl'],
+  [
+    /\b(legs?|hamstrings?|ham|prone) curl|(curls?|flexion) .*(pierna|isquio)|femoral/,
+    'lyingLegCurl',
+  ],
   [/\b(legs?|quads?|knee) ext|extension.*(pierna|cuadricep|rodilla)/, 'legExtension'],
   [/\bleg press|\bprensa\b|press de pierna/, 'legPress'],
   [
-    /(back|lumbar) ext|hyper|hiperext|superman|lumbar|extension.*espalda|lower back/,
+    /(back|lumbar) ext|hyper ?ext|\bhypers?\b|hiperext|superman|lumbar|extension.*espalda|lower back/,
     'backExtension',
   ],
   [/\b(hip|glute) (thrust|drive)|empuje de cadera/, 'hipThrust'],
   [/\b(side bridge|plank|plancha)\b(?!.*pushup)(?<!flexion.*)/, 'abWheelRollout'],
   [/\b(bridges?|puente|frog pump)\b/, 'gluteBridge'],
   [/pull ?through/, 'cablePullThrough'],
-  [/\b(abduct|abducc|outer thigh|clam ?shell|fire hydrant|(band|monster) walk)/, 'hipAbduction'],
+  [
+    /\b(abduct|abducc|outer thigh|clams?\b|clamshell|fire hydrant|(band|monster) walk)/,
+    'hipAbduction',
+  ],
   [/\b(adduct|aduct|aducc|inner thigh|copenhagen)/, 'hipAdduction'],
   [
     /(glute|leg|donkey|hip|rear).*kick|kick.*(glute|leg)|patada.*(glute|burro)|hip ext/,
@@ -77,7 +83,7 @@ export const MOVEMENT_RULES = [
     'dumbbellLunge',
   ],
   [
-    /\b(box|broad|tuck|squat|vertical|depth) jump|\bjump(ing)? (squat|jack)|\bsaltos?\b/,
+    /\b(box|broad|lateral|tuck|squat|vertical|depth) jump|\bjump(ing)? (squat|jack)|\bsaltos?\b/,
     'bodyweightSquat',
     JUMP,
   ],
@@ -109,19 +115,19 @@ export const MOVEMENT_RULES = [
     FLOOR_SUPPORT,
   ],
   [/pallof/, 'pallofPress'],
-  [/woodchop|\bchop|lenador/, 'cableWoodchop'],
+  [/woodchop|wood ?cut|\bchop|lenador/, 'cableWoodchop'],
   [
     /(russian|cable|core|torso|trunk|ab|oblique) (twist|rotation)|rotary torso|giros? rusos?|side bend|oblique|oblicuo/,
     'russianTwist',
   ],
-  [/\b(situp|vup|jack ?knife|toe touch|heel tap|hollow)/, 'sitUp'],
+  [/\b(situp|vup|jack ?knife|toe touch|heel (tap|touch)|hollow)/, 'sitUp'],
   [/dead ?bug/, 'deadBug'],
   [/crunch|abdominal/, 'crunch'],
 
   // Shoulders and back
-  [/facepull|tiron a la cara|jalon a la cara|pull ?apart/, 'facePull'],
+  [/facepull|\bface .*pull|tiron a la cara|jalon a la cara|pull ?apart/, 'facePull'],
   [
-    /rear (delt|fly|lateral|raise)|reverse.*(fly|pec)|back fly|bentover.*(raise|fly)|pajaro|posterior|aperturas? invers|\by raise/,
+    /(rear|back) delt|rear (fly|lateral|raise)|reverse.*(fly|pec)|back fly|bentover.*(raise|fly)|pajaro|posterior|aperturas? invers|\by raise/,
     'rearDeltFly',
   ],
   [/upright|remo (al menton|al cuello|vertical|de pie)/, 'uprightRow'],
@@ -136,7 +142,7 @@ export const MOVEMENT_RULES = [
   [/pullover/, 'dumbbellPullover'],
   [/muscleup/, 'pullUp', { loadZones: ['shoulder', 'upperBack', 'elbow', 'wrist'] }],
   [/\b(pullup|chinup|chins|dominadas?)\b/, 'pullUp'],
-  [/(inverted|ring|trx|australian|bodyweight) rows?\b|remo invertido/, 'invertedRow'],
+  [/(inverted|ring|trx|australian|bodyweight) .*rows?\b|remo invertido/, 'invertedRow'],
   [
     /(supported|seal|incline|prone) .*rows?\b|\brows? .*supported|remo.*apoy/,
     'chestSupportedDumbbellRow',
@@ -157,7 +163,7 @@ export const MOVEMENT_RULES = [
   [/diamond|diamante|triceps? pushup/, 'diamondPushUp'],
   [/bench dip|fondos.*banco|triceps? dip|fondos.*tricep/, 'benchDip'],
   [/\b(dips?|fondos?)\b/, 'dip'],
-  [/skull|french press|frances|rompecraneo|tate press/, 'skullCrusher'],
+  [/skull|french (press|curl)|frances|rompecraneo|tate press/, 'skullCrusher'],
   [
     /overhead.*(tricep|ext)|(tricep|ext).*(overhead|sobre la cabeza|tras ?nuca)|katana|\bcopa\b/,
     'overheadCableExtension',
@@ -166,11 +172,16 @@ export const MOVEMENT_RULES = [
     /pushdown|pressdown|(rope|cuerda|cable|polea).*tricep|tricep.*(rope|cuerda|cable|polea|pulldown)|jalon.*tricep/,
     'tricepsPushdown',
   ],
-  [/dumbbell kickback|tricep/, 'overheadDumbbellExtension'],
+  [
+    /dumbbell.*kickback|kickback.*(dumbbell|tricep)|tricep.*kickback|patada.*tricep/,
+    'tricepsKickback',
+  ],
+  [/tricep/, 'overheadDumbbellExtension'],
   [/pulldown|\blat pull|\bjalon/, 'latPulldown'],
   [/reverse.*curl|curl.*(reverse|invers|invertid)/, 'reverseCurl'],
   [/incline.*curl|curl.*inclin|bayesian/, 'inclineDumbbellCurl'],
   [/preacher|predicador|scott/, 'preacherCurl'],
+  [/(rope|cuerda).*curl|curl.*(rope|cuerda)/, 'cableHammerCurl'],
   [/curls?\b|bicep|martillo/, 'dumbbellCurl'],
 
   // Presses and raises
@@ -180,9 +191,9 @@ export const MOVEMENT_RULES = [
     /(lateral|side|lat|delt|shoulder|lu)\b.*raise|\blaterals\b|(elevacion|vuelo).*lateral|\blaterales\b|scaption/,
     'lateralRaise',
   ],
-  [/front(al)?\b.*raise|plate raise|elevacion.*frontal/, 'frontRaise'],
+  [/(front|frontal|forward)\b.*raise|plate raise|elevacion.*frontal/, 'frontRaise'],
   [
-    /arnold|(shoulder|overhead|military).*press.*(dumbbell|kettlebell)|(dumbbell|kettlebell).*(shoulder|overhead|military).*press/,
+    /arnold|singlearm.*(shoulder|overhead).*press|(shoulder|overhead|military).*press.*(dumbbell|kettlebell)|(dumbbell|kettlebell).*(shoulder|overhead|military).*press/,
     'dumbbellShoulderPress',
   ],
   [
@@ -190,31 +201,16 @@ export const MOVEMENT_RULES = [
     'seatedOverheadPress',
   ],
   [
-    /(overhead|military|strict|shoulder|landmine|viking|neck|\bz)\b.*press|\bohp\b|militar|press.*hombro/,
+    /(overhead|military|strict|shoulder|landmine|viking|neck|front|\bz)\b.*press|\bohp\b|militar|press.*hombro/,
     'overheadPress',
   ],
   [/pec ?(deck|dec|fly)|butterfly|contractor|mariposa/, 'pecDeck'],
   [/crossover|cable cross|\bcruces?\b/, 'cableCrossover'],
   [/\bfly\b|apertura/, 'dumbbellFly'],
+  [/(squeeze|hex|svend)\b.*press|singlearm.*(floor|bench) press/, 'dumbbellBenchPress'],
   [/chest.*press|press.*pecho/, 'machineChestPress'],
   [
-    /\bbench\b|\bbanca\b|(incline|decline|flat|floor|squeeze|hex|spoto|larsen|svend|pin)\b.*press|press.*(inclin|declin|plano)/,
+    /\bbench\b|\bbanca\b|(incline|decline|flat|floor|spoto|larsen|pin)\b.*press|press.*(inclin|declin|plano)/,
     'benchPress',
   ],
-];
-
-/** Rules for a name, or the file's category, that gives the muscle but no known movement. */
-export const MUSCLE_RULES = [
-  [/\b(chest|pecs?|pecho|pectoral(es)?)\b/, 'machineChestPress'],
-  [/\b(shoulders?|delts?|deltoides?|hombros?)\b/, 'machineShoulderPress'],
-  [/\btriceps?\b/, 'overheadCableExtension'],
-  [/\bbiceps?\b/, 'dumbbellCurl'],
-  [/\b(forearms?|antebrazos?)\b/, 'dumbbellWristCurl'],
-  [/\b(lats?|dorsal(es)?)\b/, 'latPulldown'],
-  [/\b(traps|trapecios?)\b/, 'dumbbellShrug'],
-  [/\b(abs?|core|abdomen|abdominales)\b/, 'sitUp'],
-  [/\b(glutes?|gluteos?)\b/, 'machineHipThrust'],
-  [/\b(hamstrings?|isquios?|isquiotibiales)\b/, 'gluteHamRaise'],
-  [/\b(quads?|quadriceps|cuadriceps)\b/, 'legPress'],
-  [/\b(calves|gemelos|pantorrillas)\b/, 'standingCalfRaise'],
 ];

@@ -1,9 +1,11 @@
 import { getSearchKey } from '../../utils/text';
+import { TRANSLATIONS } from './translations';
 
 const MAX_ANALYZED_LENGTH = 200;
 
 // Each phrase becomes one spelling, so that the rules and the catalog need to list only that one.
 const SPELLINGS = [
+  ...TRANSLATIONS,
   [/\b(pull|push|chin|sit|step|press|muscle|v) ?ups?\b/g, '$1up'],
   [/\b(pull|push|press) ?downs?\b/g, '$1down'],
   [/\b(pull|cross) overs?\b/g, '$1over'],

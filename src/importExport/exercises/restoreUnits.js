@@ -1,5 +1,6 @@
 import { LIMITS } from '../../constants/limits';
 import { convertWeight } from '../../training/weights';
+import { MAX_FRACTION_DIGITS } from '../../utils/parseNumber';
 import { memoize } from '../collections';
 
 const OTHER_UNIT = { kg: 'lb', lb: 'kg' };
@@ -23,7 +24,7 @@ function findOriginalWeight(weight, unit) {
 
 function createWeightAnalyzer(unit) {
   return memoize((exactWeight) => {
-    const weight = Math.round(exactWeight * 1000) / 1000;
+    const weight = Number(exactWeight.toFixed(MAX_FRACTION_DIGITS));
     const isRound = Number.isInteger(weight / ROUND_STEP);
     return { weight, isRound, originalWeight: findOriginalWeight(exactWeight, unit) };
   });

@@ -1,9 +1,12 @@
 import { getSearchKey } from '../../utils/text';
 import { groupBy } from '../collections';
-import { getMatchKey } from '../names';
+import { cleanName, getMatchKey } from '../names';
 
 const MIN_SESSION_COUNT = 2;
 const MIN_SIMILARITY = 0.5;
+
+// Spaces, punctuation and emoji: Hevy ends its default names with a sun or a moon.
+const NON_LETTERS = /[ -/:-@\u2000-\u2bff\ud800-\udfff]|\ufe0f/;
 
 // The names that apps give an empty workout: "Evening Workout", "Entrenamiento por la tarde".
 const GENERIC_WORD = new RegExp(
@@ -16,9 +19,17 @@ const GENERIC_WORD = new RegExp(
   ].join('|')})$`,
 );
 
+// A program repeats one day as "Week 1 Squat", "Week 2 Squat" or "W1D1", "W2D1".
+const WEEK_NUMBER = /\b(week|wk|semana|w) ?\d+/gi;
+const OUTER_SEPARATORS = /^[ ,:|·-]+|[ ,:|·-]+$|\( ?\)/g;
+
+function getDayName({ dayName }) {
+  const name = dayName.replace(WEEK_NUMBER, '');
+  return name === dayName ? name : cleanName(name.replace(OUTER_SEPARATORS, ''));
+}
+
 function isGenericName(name) {
-  // Emoji and punctuation carry no meaning here: Hevy writes "Morning workout ☀️".
-  const words = getSearchKey(name).match(/[\p{L}\d]+/gu) ?? [];
+  const words = getSearchKey(name).split(NON_LETTERS).filter(Boolean);
   return words.every((word) => GENERIC_WORD.test(word));
 }
 
@@ -45,10 +56,10 @@ function findSimilarGroup(groups, session) {
  * name is missing, generic or used once. Returns `[{ name, sessions }]`; `name` may be null.
  */
 export function groupRoutineDays(sessions) {
-  const namedSessions = sessions.filter((session) => !isGenericName(session.dayName));
-  const groups = [...groupBy(namedSessions, (session) => getMatchKey(session.dayName)).values()]
+  const namedSessions = sessions.filter((session) => !isGenericName(getDayName(session)));
+  const groups = [...groupBy(namedSessions, (session) => getMatchKey(getDayName(session))).values()]
     .filter((members) => members.length >= MIN_SESSION_COUNT)
-    .map((members) => ({ name: members[0].dayName, sessions: members }));
+    .map((members) => ({ name: getDayName(members[0]), sessions: members }));
 
   const groupedSessions = new Set(groups.flatMap((group) => group.sessions));
   for (const session of sessions.filter((candidate) => !groupedSessions.has(candidate))) {

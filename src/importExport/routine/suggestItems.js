@@ -3,15 +3,18 @@ import { convertWeight } from '../../training/weights';
 import { groupBy, sumBy } from '../collections';
 
 const RECENT_SESSION_COUNT = 5;
-const MIN_OCCURRENCE_COUNT = 2;
+
+// An exercise is usual above this share of the recent sessions; the latest session weighs more.
+const USUAL_SHARE = { inLatest: 1 / 3, notInLatest: 1 / 2 };
 
 // A leading set below this share of the top weight is an unmarked warm-up. The share is lower for
 // a pyramid, which reaches its top weight once.
 const WARMUP_SHARE = { straightSets: 0.8, pyramid: 0.6 };
 
-const REP_PERCENTILES = { min: 0.15, max: 0.85 };
-const MIN_RANGE_WIDTH = 2;
-const MAX_FIXED_REPS = 6;
+// The share of sets left out at each end of a rep range: the first that makes the range narrow.
+const TRIMMED_SHARES = [0.15, 0.25, 0.35];
+const RANGE_WIDTH = { min: 2, max: 5 };
+const MAX_FIXED_REPS = 5;
 
 function getPercentile(values, fraction) {
   const sortedValues = [...values].sort((first, second) => first - second);
@@ -31,11 +34,16 @@ function getWorkSets({ sets }, exercise) {
 }
 
 function suggestRepRange(reps) {
-  const repMax = clampToLimit(getPercentile(reps, REP_PERCENTILES.max), LIMITS.targetReps);
-  const repMin = Math.min(repMax, getPercentile(reps, REP_PERCENTILES.min));
+  const ranges = TRIMMED_SHARES.map((share) => ({
+    repMin: clampToLimit(getPercentile(reps, share), LIMITS.targetReps),
+    repMax: clampToLimit(getPercentile(reps, 1 - share), LIMITS.targetReps),
+  }));
+  const { repMin, repMax } =
+    ranges.find((range) => range.repMax - range.repMin <= RANGE_WIDTH.max) ??
+    ranges[ranges.length - 1];
   // 5×5 stays as it is; 3×10 becomes 8–10, which leaves room to restart after a jump.
   if (repMax <= MAX_FIXED_REPS) return { repMin, repMax };
-  return { repMin: Math.min(repMin, repMax - MIN_RANGE_WIDTH), repMax };
+  return { repMin: Math.min(repMin, repMax - RANGE_WIDTH.min), repMax };
 }
 
 function suggestItem(exercise, entries) {
@@ -60,9 +68,9 @@ export function suggestItems(sessions, exercisesById) {
   const recentSessions = sessions.slice(0, RECENT_SESSION_COUNT);
   const latestIds = new Set(sessions[0].exercises.map((entry) => entry.exerciseId));
   const isUsual = ([{ exerciseId }, ...others]) => {
-    const count = others.length + 1;
-    if (count < MIN_OCCURRENCE_COUNT || !exercisesById.has(exerciseId)) return false;
-    return latestIds.has(exerciseId) || count * 2 > recentSessions.length;
+    const share = (others.length + 1) / recentSessions.length;
+    const isFrequent = share > USUAL_SHARE[latestIds.has(exerciseId) ? 'inLatest' : 'notInLatest'];
+    return isFrequent && exercisesById.has(exerciseId);
   };
   const getMeanOrder = (entries) => sumBy(entries, (entry) => entry.order) / entries.length;
 

@@ -49,6 +49,18 @@ const COLUMN_ALIASES = {
   state: ['state'],
 };
 
+// Strong for iOS translates every header but the last, and keeps their order in every language.
+const STRONG_IOS_WIDTH = 12;
+const STRONG_IOS_COLUMNS = {
+  date: 0,
+  workout: 1,
+  duration: 2,
+  exercise: 3,
+  setOrder: 4,
+  weight: 5,
+  reps: 6,
+};
+
 function getHeaderKey(cell) {
   return getSearchKey(cell.replace(/([a-z])([A-Z])(?=[a-z])/g, '$1 $2'))
     .replace(/[^a-z0-9]+/g, ' ')
@@ -61,6 +73,21 @@ function splitHeaderUnit(key) {
   const unit = parseUnit(words.pop());
   if (!unit) return { name: key, unit };
   return { name: words.filter((word) => !/^(in|en)$/.test(word)).join(' ') || 'weight', unit };
+}
+
+function findColumns(names) {
+  const columns = {};
+  for (const [column, aliases] of Object.entries(COLUMN_ALIASES)) {
+    const index = aliases
+      .map((alias) => names.indexOf(alias))
+      .find((candidate) => candidate !== -1 && !Object.values(columns).includes(candidate));
+    if (index !== undefined) columns[column] = index;
+  }
+  const hasStrongLayout =
+    names.length === STRONG_IOS_WIDTH && names[STRONG_IOS_WIDTH - 1] === 'rpe';
+  const isTranslated =
+    !('exercise' in columns) && !('setOrder' in columns) && !('setCount' in columns);
+  return hasStrongLayout && isTranslated ? { ...STRONG_IOS_COLUMNS } : columns;
 }
 
 function detectSource(columns, names) {
@@ -79,13 +106,7 @@ function detectSource(columns, names) {
 export function readHeader(fields) {
   const headers = fields.map((field) => splitHeaderUnit(getHeaderKey(field)));
   const names = headers.map((header) => header.name);
-  const columns = {};
-  for (const [column, aliases] of Object.entries(COLUMN_ALIASES)) {
-    const index = aliases
-      .map((alias) => names.indexOf(alias))
-      .find((candidate) => candidate !== -1 && !Object.values(columns).includes(candidate));
-    if (index !== undefined) columns[column] = index;
-  }
+  const columns = findColumns(names);
   const source = detectSource(columns, names);
   // In a spreadsheet, a duration may be that of a set, in any unit.
   if (source === 'spreadsheet') delete columns.duration;

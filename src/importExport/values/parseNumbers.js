@@ -1,6 +1,6 @@
+import { parseNumber } from '../../utils/parseNumber';
 import { getSearchKey } from '../../utils/text';
 
-const DECIMAL = /^\+?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
 const GROUPED_THOUSANDS = /^[1-9]([.,])\d{3}$/;
 const WEIGHT_WITH_UNIT = /^(.*\d) ?([a-z]+)\.?$/;
 const NO_LOAD = /^(|-|–|—|bw|body ?weight|peso corporal|n\/?a|null|nan)$/;
@@ -13,10 +13,9 @@ export function parseUnit(cell) {
   return /^(lbs?|pounds?|libras?)\.?$/.test(text) ? 'lb' : null;
 }
 
-/** Parses a non-negative number with a decimal point or comma. Anything else is NaN. */
+/** Parses a number with a decimal point or comma. Anything else is NaN. */
 export function parseDecimal(cell) {
-  const text = cell.trim();
-  return DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
+  return cell.length > MAX_TEXT_LENGTH ? NaN : (parseNumber(cell) ?? NaN);
 }
 
 /** Returns the decimal mark that the unambiguous `cells` use, or null when none has one. */
