@@ -7,9 +7,9 @@ export function countSets(sessions) {
 
 function countSetsByExerciseId(sessions) {
   const counts = new Map();
-  for (const { exerciseId, sets } of sessions.flatMap((session) => session.exercises)) {
+  const addEntry = ({ exerciseId, sets }) =>
     counts.set(exerciseId, (counts.get(exerciseId) ?? 0) + sets.length);
-  }
+  sessions.forEach((session) => session.exercises.forEach(addEntry));
   return counts;
 }
 

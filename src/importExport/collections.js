@@ -1,22 +1,20 @@
 /** Returns a Map from each key to its values, in their original order. */
 export function groupBy(values, getKey) {
   const groups = new Map();
-  for (const value of values) {
+  values.forEach((value) => {
     const key = getKey(value);
     const group = groups.get(key);
     if (group) group.push(value);
     else groups.set(key, [value]);
-  }
+  });
   return groups;
 }
 
 /** Returns the most frequent value, the earliest on a tie, or undefined for no values. */
 export function findMostFrequent(values) {
-  let largestGroup = [];
-  for (const group of groupBy(values, (value) => value).values()) {
-    if (group.length > largestGroup.length) largestGroup = group;
-  }
-  return largestGroup[0];
+  const counts = new Map();
+  values.forEach((value) => counts.set(value, (counts.get(value) ?? 0) + 1));
+  return [...counts].sort((first, second) => second[1] - first[1])[0]?.[0];
 }
 
 export function sumBy(values, getNumber) {

@@ -1,5 +1,4 @@
 import { buildPreview, countSets } from './buildPreview';
-import { findMostFrequent } from './collections';
 import { resolveExercises } from './exercises/resolveExercises';
 import { MAX_HISTORY_SET_COUNT } from './importLimits';
 import { runToCompletion } from './progress';
@@ -28,6 +27,11 @@ function* readWorkouts({ text, answers, maxSetCount }) {
   const skippedRows = skipLog.getEntries();
   if (workouts.length === 0) return createErrorResult('noSets', { skippedRows });
   return { source: header.source, workouts, skippedRows, ignoredRowCount };
+}
+
+function findLatestUnit(workouts) {
+  const hasUnit = (row) => row.unit !== null;
+  return workouts.findLast((workout) => workout.rows.some(hasUnit))?.rows.find(hasUnit).unit;
 }
 
 /** The heaviest recent set is the one whose unit the lifter knows at a glance. */
@@ -59,12 +63,11 @@ export function* importCsvInSteps({
   if (!file.workouts) return file;
   const { workouts, ...fileSummary } = file;
 
-  const rows = workouts.flatMap((workout) => workout.rows);
-  const fileUnit = findMostFrequent(rows.map((row) => row.unit).filter(Boolean)) ?? answers.unit;
+  const fileUnit = findLatestUnit(workouts) ?? answers.unit;
   if (!fileUnit) return createUnitQuestion(workouts);
 
-  const { exerciseIds, createdExercises } = yield* resolveExercises({
-    rows,
+  const createdExercises = yield* resolveExercises({
+    workouts,
     library: exercises,
     fileUnit,
     mayHoldConversions: file.source !== 'setlight',
@@ -72,7 +75,6 @@ export function* importCsvInSteps({
   });
   const { fileSessions, newSessions } = yield* buildSessions({
     workouts,
-    exerciseIds,
     storedSessions: sessions,
   });
   if (newSessions.length > 0 && storedSetCount + countSets(newSessions) > MAX_HISTORY_SET_COUNT) {

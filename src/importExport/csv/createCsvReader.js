@@ -16,14 +16,18 @@ function createForwardSearch(text, character) {
 /**
  * Reads RFC 4180 text one record at a time, with any line ending. As in a spreadsheet, a quote
  * inside an unquoted field is literal and text after a closing quote belongs to the field.
+ *
+ * An export repeats its leading fields (date, workout, exercise) on every set. The first
+ * `prefixFieldCount` fields are parsed only when they differ from those of the record before.
  */
-export function createCsvReader(text, delimiter) {
+export function createCsvReader(text, delimiter, prefixFieldCount = 0) {
   const findDelimiter = createForwardSearch(text, delimiter);
   const findLineFeed = createForwardSearch(text, '\n');
   const findCarriageReturn = createForwardSearch(text, '\r');
   let position = text[0] === BYTE_ORDER_MARK ? 1 : 0;
   let rowNumber = 0;
   let hasUnclosedQuote = false;
+  let prefix = null;
 
   const findLineEnd = () => Math.min(findLineFeed(position), findCarriageReturn(position));
 
@@ -47,7 +51,11 @@ export function createCsvReader(text, delimiter) {
   function readRecord() {
     if (position >= text.length) return null;
     rowNumber += 1;
-    const fields = [];
+    const startIndex = position;
+    const hasSamePrefix =
+      prefix && text.slice(position, position + prefix.text.length) === prefix.text;
+    const fields = hasSamePrefix ? prefix.fields.slice() : [];
+    if (hasSamePrefix) position += prefix.text.length;
     let lineEnd = findLineEnd();
     while (position <= lineEnd) {
       let field = '';
@@ -57,10 +65,16 @@ export function createCsvReader(text, delimiter) {
         field = readQuotedText(firstIndex);
         if (position > lineEnd) lineEnd = findLineEnd();
       }
-      const fieldEnd =
-        text[position] === delimiter ? position : Math.min(findDelimiter(position), lineEnd);
-      fields.push(fieldEnd > position ? field + text.slice(position, fieldEnd) : field);
+      let fieldEnd = position;
+      if (text[position] !== delimiter) {
+        fieldEnd = Math.min(findDelimiter(position), lineEnd);
+        field += text.slice(position, fieldEnd);
+      }
+      fields.push(field);
       position = fieldEnd + 1;
+      if (fields.length === prefixFieldCount && fieldEnd < lineEnd) {
+        prefix = { text: text.slice(startIndex, position), fields: fields.slice() };
+      }
     }
     if (text[lineEnd] === '\r' && text[position] === '\n') position += 1;
     return fields;
@@ -75,6 +89,8 @@ export function createCsvReader(text, delimiter) {
   };
 }
 
+const isBlankField = (field) => field.trim() === '';
+
 export function isBlankRecord(fields) {
-  return fields.every((field) => field.trim() === '');
+  return fields.every(isBlankField);
 }

@@ -1,11 +1,11 @@
 import { getSearchKey } from '../../utils/text';
-import { TRANSLATIONS } from './translations';
+import { createReplacer } from './createReplacer';
+import { translateTerms } from './translations';
 
 const MAX_ANALYZED_LENGTH = 200;
 
 // Each phrase becomes one spelling, so that the rules and the catalog need to list only that one.
-const SPELLINGS = [
-  ...TRANSLATIONS,
+const unifySpellings = createReplacer([
   [/\b(pull|push|chin|sit|step|press|muscle|v) ?ups?\b/g, '$1up'],
   [/\b(pull|push|press) ?downs?\b/g, '$1down'],
   [/\b(pull|cross) overs?\b/g, '$1over'],
@@ -22,7 +22,7 @@ const SPELLINGS = [
   [/\b(weighted|con peso anadido|con lastre|lastrad[ao]s?)\b/g, 'weighted'],
   [/\b(assist(ed)?|asistid[ao]s?)\b/g, 'assisted'],
   [/\b(one|single|1) (arm|hand)(ed)?\b|\ba (una mano|un brazo)\b/g, 'singlearm'],
-];
+]);
 
 // The first match wins: a "Cable Curl (EZ Bar)" is a cable exercise.
 const EQUIPMENT_PATTERNS = [
@@ -43,14 +43,11 @@ const FILLER_WORD = /^(a|al|con|de|del|el|en|la|las|los|on|the|with|weighted)$/;
  * equipment, word order and plurals: "Curls (Dumbbell)" and "Barbell Curl" share one.
  */
 export function parseExerciseName(name) {
-  const searchKey = getSearchKey(name.slice(0, MAX_ANALYZED_LENGTH));
-  const text = SPELLINGS.reduce(
-    (result, [pattern, spelling]) => result.replace(pattern, spelling),
-    searchKey
-      .replace(/\(barra\)/g, ' barbell ')
-      .replace(/[\s!-/:-@[-`{-~’–—]+/g, ' ')
-      .trim(),
-  );
+  const words = getSearchKey(name.slice(0, MAX_ANALYZED_LENGTH))
+    .replace(/\(barra\)/g, ' barbell ')
+    .replace(/[\s!-/:-@[-`{-~’–—]+/g, ' ')
+    .trim();
+  const text = unifySpellings(translateTerms(words));
   const stems = text
     .split(' ')
     .filter((word) => !EQUIPMENT_WORD.test(word) && !FILLER_WORD.test(word))

@@ -1,5 +1,5 @@
 import { toIsoString } from '../../utils/time';
-import { findMostFrequent, groupBy } from '../collections';
+import { findMostFrequent, memoize } from '../collections';
 import { createUniqueNamer } from '../names';
 import { PROGRESS_RANGES, visitInChunks } from '../progress';
 import { classifyExercise } from './classifyExercise';
@@ -7,7 +7,7 @@ import { createExerciseMatcher, getImportedExerciseId } from './createExerciseMa
 import { inferIncrement, inferUnit } from './inferLoading';
 import { restoreUnits } from './restoreUnits';
 
-const NAME_CHUNKS = { chunkSize: 50, range: PROGRESS_RANGES.names };
+const NAME_CHUNKS = { chunkSize: 100, range: PROGRESS_RANGES.names };
 const UNIT_CHUNKS = { chunkSize: 5, range: PROGRESS_RANGES.units };
 const EXERCISE_CHUNKS = { chunkSize: 20, range: PROGRESS_RANGES.exercises };
 
@@ -29,34 +29,38 @@ function buildExercise({ id, name, rows, loadedRows, unit, now }) {
 /** A row without a unit takes that of the exercise's previous row, or else `fileUnit`. */
 function fillMissingUnits(rows, fileUnit) {
   let previousUnit = rows.find((row) => row.unit)?.unit ?? fileUnit;
-  for (const row of rows) {
+  rows.forEach((row) => {
     row.unit ??= previousUnit;
     previousUnit = row.unit;
-  }
+  });
 }
 
 /**
- * Matches or creates an exercise for every name in `rows` (oldest first), and gives each row its
- * real weight and unit. Returns `{ exerciseIds, createdExercises }`, with ids by name in the file.
+ * Matches or creates an exercise for every name in `workouts` (oldest first), and gives each row
+ * its `exerciseId` and its real weight and unit. Returns the created exercises.
  */
-export function* resolveExercises({ rows, library, fileUnit, mayHoldConversions, now }) {
+export function* resolveExercises({ workouts, library, fileUnit, mayHoldConversions, now }) {
   const findMatch = createExerciseMatcher(library);
-  const exerciseIds = new Map();
-  const matchesById = new Map();
-  const names = [...new Set(rows.map((row) => row.exerciseName))];
-  yield* visitInChunks(names, NAME_CHUNKS, (name) => {
+  const groupsById = new Map();
+  const findGroup = memoize((name) => {
     const match = findMatch(name);
-    exerciseIds.set(name, match?.id ?? getImportedExerciseId(name));
-    if (match) matchesById.set(match.id, match);
+    const id = match?.id ?? getImportedExerciseId(name);
+    if (!groupsById.has(id)) groupsById.set(id, { id, match, rows: [], loadedRows: [] });
+    return groupsById.get(id);
   });
+  const addRow = (row) => {
+    const group = findGroup(row.exerciseName);
+    row.exerciseId = group.id;
+    group.rows.push(row);
+    if (row.weight > 0) group.loadedRows.push(row);
+  };
+  yield* visitInChunks(workouts, NAME_CHUNKS, (workout) => workout.rows.forEach(addRow));
 
-  const groups = [];
-  const rowsById = groupBy(rows, (row) => exerciseIds.get(row.exerciseName));
-  yield* visitInChunks([...rowsById], UNIT_CHUNKS, ([id, exerciseRows]) => {
-    fillMissingUnits(exerciseRows, fileUnit);
-    const loadedRows = exerciseRows.filter((row) => row.weight > 0);
-    if (mayHoldConversions) restoreUnits(loadedRows);
-    groups.push({ id, rows: exerciseRows, loadedRows, unit: inferUnit(loadedRows) });
+  const groups = [...groupsById.values()];
+  yield* visitInChunks(groups, UNIT_CHUNKS, (group) => {
+    fillMissingUnits(group.rows, fileUnit);
+    if (mayHoldConversions) restoreUnits(group.loadedRows);
+    group.unit = inferUnit(group.loadedRows);
   });
 
   // An exercise that never had a weight takes the unit that the lifter really uses.
@@ -64,15 +68,14 @@ export function* resolveExercises({ rows, library, fileUnit, mayHoldConversions,
   const createName = createUniqueNamer(library.map((exercise) => exercise.name));
   const createdExercises = [];
   yield* visitInChunks(groups, EXERCISE_CHUNKS, (group) => {
-    const match = matchesById.get(group.id);
-    const unit = match?.unit ?? group.unit ?? usualUnit;
-    for (const row of group.rows) {
+    const unit = group.match?.unit ?? group.unit ?? usualUnit;
+    group.rows.forEach((row) => {
       if (row.weight === 0 && mayHoldConversions) row.unit = unit;
-    }
-    if (!match) {
+    });
+    if (!group.match) {
       const name = createName(group.rows[0].exerciseName);
       createdExercises.push(buildExercise({ ...group, name, unit, now }));
     }
   });
-  return { exerciseIds, createdExercises };
+  return createdExercises;
 }

@@ -10,6 +10,8 @@ const ORIGINAL_STEPS = { kg: [0.25], lb: [0.5, 1.25] };
 // Exports round a converted weight to two decimals or more.
 const CONVERSION_TOLERANCE = 0.006;
 
+const isRoundWeight = (weight) => Number.isInteger(weight / ROUND_STEP);
+
 /** Returns the round weight in the other unit that converts to `weight`, or null. */
 function findOriginalWeight(weight, unit) {
   const otherUnit = OTHER_UNIT[unit];
@@ -25,7 +27,7 @@ function findOriginalWeight(weight, unit) {
 function createWeightAnalyzer(unit) {
   return memoize((exactWeight) => {
     const weight = Number(exactWeight.toFixed(MAX_FRACTION_DIGITS));
-    const isRound = Number.isInteger(weight / ROUND_STEP);
+    const isRound = isRoundWeight(weight);
     return { weight, isRound, originalWeight: findOriginalWeight(exactWeight, unit) };
   });
 }
@@ -35,6 +37,7 @@ function createWeightAnalyzer(unit) {
  * becomes 30 lb. It applies only when most odd weights convert, since one may do so by chance.
  */
 export function restoreUnits(rows) {
+  if (rows.every((row) => isRoundWeight(row.weight))) return;
   const analyzers = { kg: createWeightAnalyzer('kg'), lb: createWeightAnalyzer('lb') };
   const analyses = rows.map((row) => analyzers[row.unit](row.weight));
   const oddWeights = [...new Set(analyses)].filter((analysis) => !analysis.isRound);

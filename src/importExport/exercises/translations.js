@@ -1,8 +1,10 @@
+import { createReplacer } from './createReplacer';
+
 /**
  * Hevy writes exercise names in the phone's language. These Portuguese, French and German terms,
  * without accents, become the English ones that the catalog and the rules know.
  */
-export const TRANSLATIONS = [
+export const translateTerms = createReplacer([
   [/\b(halter(es?)?|kurzhanteln?)\b/g, 'dumbbell'],
   [/\b(barre(?= ez|$)|langhantel)\b/g, 'barbell'],
   [/\b(polia|cabo|poulie|kabel(zug)?)\b/g, 'cable'],
@@ -33,4 +35,4 @@ export const TRANSLATIONS = [
   [/\brosca\b/g, 'curl'],
   [/\bencolhimento\b/g, 'shrug'],
   [/\b(bi|tri)zeps/g, '$1ceps '],
-];
+]);

@@ -22,7 +22,8 @@ function joinSplitName(fields, { columns, width }) {
 
 /**
  * Returns a function from a record to `{ isIgnored }`, `{ skipReason }` or a row. The date and the
- * weight of a row stay text, because only the whole file tells how to read them.
+ * weight of a row stay text, because only the whole file tells how to read them; later stages
+ * fill in `weight` and `exerciseId`.
  */
 export function createRowParser(header) {
   const { source, columns, width } = header;
@@ -101,13 +102,14 @@ export function createRowParser(header) {
       rowNumber,
       workout: readWorkout(fields),
       exerciseName,
+      exerciseId: null,
       category: readCategory(fields),
       label: readIsWarmup(fields) ? 'warmup' : label,
       isReduced: readIsReduced(fields),
       setCount,
       reps,
       weightText: fields[columns.weight] ?? '',
-      weight: 0,
+      weight: NaN,
       unit: readUnit(fields) ?? header.unit,
     };
   };

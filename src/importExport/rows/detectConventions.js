@@ -29,10 +29,10 @@ function createDateOrderQuestion(dateTexts, readDate) {
 export function detectConventions({ rows, delimiter, answers }) {
   const allDateTexts = new Set();
   const weightTexts = new Set();
-  for (const row of rows) {
+  rows.forEach((row) => {
     allDateTexts.add(row.workout.dateText);
     weightTexts.add(row.weightText);
-  }
+  });
 
   const readDate = memoize(parseDate);
   const dateTexts = [...allDateTexts].filter((text) => readDate(text));

@@ -11,7 +11,7 @@ const ROWS_PER_CHUNK = 1000;
  * at `maxSetCount` sets, which bounds the memory that a file can take.
  */
 export function* readRows({ text, header, skipLog, maxSetCount }) {
-  const reader = createCsvReader(text, header.delimiter);
+  const reader = createCsvReader(text, header.delimiter, header.columns.exercise + 1);
   while (reader.getRowNumber() < header.rowNumber) reader.readRecord();
 
   const parseRow = createRowParser(header);

@@ -9,10 +9,11 @@ export function getBaseSessionId({ start, nameKey }) {
 
 function buildSets(rows, sessionExerciseId) {
   const sets = [];
-  for (const { weight, reps, unit, label, setCount } of rows) {
+  const idPrefix = `${sessionExerciseId}.`;
+  rows.forEach(({ weight, reps, unit, label, setCount }) => {
     for (let count = 0; count < setCount; count += 1) {
       const set = {
-        id: `${sessionExerciseId}.${sets.length}`,
+        id: idPrefix + sets.length,
         sessionExerciseId,
         index: sets.length,
         weight,
@@ -24,16 +25,16 @@ function buildSets(rows, sessionExerciseId) {
       if (label === 'extra') set.isExtra = true;
       sets.push(set);
     }
-  }
+  });
   return sets;
 }
 
-function buildSessionExercise({ sessionId, exerciseId, order, rows }) {
+function buildSessionExercise({ sessionId, order, rows }) {
   const id = `${sessionId}.${order}`;
   return {
     id,
     sessionId,
-    exerciseId,
+    exerciseId: rows[0].exerciseId,
     order,
     routineItemId: null,
     substitutedFromId: null,
@@ -52,10 +53,10 @@ function buildSessionExercise({ sessionId, exerciseId, order, rows }) {
   };
 }
 
-/** Builds the Session record of a workout. `exerciseIds` maps the file's exercise names to ids. */
-export function buildSession({ id, workout, exerciseIds }) {
+/** Builds the Session record of a workout, with one entry for all blocks of an exercise. */
+export function buildSession(id, workout) {
   const { start, duration, state } = workout;
-  const rowsByExerciseId = groupBy(workout.rows, (row) => exerciseIds.get(row.exerciseName));
+  const rowsByExerciseId = groupBy(workout.rows, (row) => row.exerciseId);
   const session = {
     id,
     routineDayId: null,
@@ -67,8 +68,8 @@ export function buildSession({ id, workout, exerciseIds }) {
     state,
     source: 'import',
     feel: workout.feel,
-    exercises: [...rowsByExerciseId].map(([exerciseId, rows], order) =>
-      buildSessionExercise({ sessionId: id, exerciseId, order, rows }),
+    exercises: [...rowsByExerciseId.values()].map((rows, order) =>
+      buildSessionExercise({ sessionId: id, order, rows }),
     ),
   };
   if (start.isDateOnly) session.isDateOnly = true;

@@ -58,7 +58,7 @@ function excludeStoredSessions(sessions, storedSessions) {
 }
 
 /** Returns `{ fileSessions, newSessions }`, both newest first, for `workouts`, oldest first. */
-export function* buildSessions({ workouts, exerciseIds, storedSessions }) {
+export function* buildSessions({ workouts, storedSessions }) {
   const takenIds = new Set(storedSessions.map((session) => session.id));
   const fileSessions = [];
   yield* visitInChunks(workouts, CHUNKS, (workout) => {
@@ -66,7 +66,7 @@ export function* buildSessions({ workouts, exerciseIds, storedSessions }) {
     let id = baseId;
     for (let number = 2; takenIds.has(id); number += 1) id = baseId + ID_NUMBER_SEPARATOR + number;
     takenIds.add(id);
-    fileSessions.push(buildSession({ id, workout, exerciseIds }));
+    fileSessions.push(buildSession(id, workout));
   });
   fileSessions.reverse();
   return { fileSessions, newSessions: excludeStoredSessions(fileSessions, storedSessions) };

@@ -10,10 +10,10 @@ import { parseFeel, parseSessionState } from '../values/parseLabels';
 const CHUNKS = { chunkSize: 2000, range: PROGRESS_RANGES.sessions };
 
 /** Returns null for a missing duration and for that of a workout that was left running. */
-function readDuration(cells, start, readTime) {
+function readDuration(cells, start, { readTime, readDurationText }) {
   if (start.isDateOnly) return null;
   const end = cells.endText ? readTime(cells.endText) : null;
-  const duration = end ? end.timestamp - start.timestamp : parseDuration(cells.durationText);
+  const duration = end ? end.timestamp - start.timestamp : readDurationText(cells.durationText);
   return duration > 0 && duration <= ABANDON_AFTER_HOURS * HOUR_MS ? duration : null;
 }
 
@@ -25,6 +25,7 @@ export function* groupWorkouts({ rows, conventions: { readTime, readWeight }, sk
   const workouts = new Map();
   const readNameKey = memoize((name) => getMatchKey(shortenName(name)));
   const readFeel = memoize(parseFeel);
+  const readDurationText = memoize(parseDuration);
   const readState = memoize(parseSessionState);
 
   const findWorkout = memoize((cells) => {
@@ -37,7 +38,7 @@ export function* groupWorkouts({ rows, conventions: { readTime, readWeight }, sk
         start,
         name: shortenName(cells.name),
         nameKey,
-        duration: readDuration(cells, start, readTime),
+        duration: readDuration(cells, start, { readTime, readDurationText }),
         feel: readFeel(cells.feelText),
         state: readState(cells.stateText),
         rows: [],

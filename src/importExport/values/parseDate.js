@@ -2,25 +2,30 @@ import { getSearchKey } from '../../utils/text';
 import { DAY_MS, SECOND_MS } from '../../utils/time';
 
 // English, Spanish, Portuguese, French, German, Italian and Dutch, without accents.
-const MONTH_PATTERNS = [
-  /^(jan|ene|gen)/,
-  /^(feb|fev)/,
-  /^(mar|mrz|mrt|maa)/,
-  /^(apr|abr|avr)/,
-  /^(may|mai|mag|mei)/,
-  /^(jun|juin|giu)/,
-  /^(jul|juil|lug)/,
-  /^(aug|ago|aou)/,
-  /^(sep|set)/,
-  /^(oct|okt|out|ott)/,
-  /^nov/,
-  /^(dec|dic|dez)/,
+const MONTH_PREFIXES = [
+  ['jan', 'ene', 'gen'],
+  ['feb', 'fev'],
+  ['mar', 'mrz', 'mrt', 'maa'],
+  ['apr', 'abr', 'avr'],
+  ['may', 'mai', 'mag', 'mei'],
+  ['jun', 'juin', 'giu'],
+  ['jul', 'juil', 'lug'],
+  ['aug', 'ago', 'aou'],
+  ['sep', 'set'],
+  ['oct', 'okt', 'out', 'ott'],
+  ['nov'],
+  ['dec', 'dic', 'dez'],
 ];
+const MONTHS_BY_PREFIX = new Map(
+  MONTH_PREFIXES.flatMap((prefixes, index) => prefixes.map((prefix) => [prefix, index + 1])),
+);
+const MONTH_NAME = new RegExp(`(?<![a-z])(${MONTH_PREFIXES.flat().join('|')})`, 'g');
 const TIME =
-  /t?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?: ?([ap])\.? ?m\b\.?)?(?: ?(z|utc|gmt)?(?:([+-])(\d\d):?(\d\d)?)?)/;
+  /t?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?(?: *([ap])\.? ?m\b\.?)?(?: ?(z|utc|gmt)?(?:([+-])(\d\d):?(\d\d)?)?)/;
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 const SERIAL_NUMBER_OF_UNIX_EPOCH = 25569;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
+const NON_ASCII = /[^ -~]/;
 const MAX_TEXT_LENGTH = 80;
 const YEAR_RANGE = { min: 1970, max: 2099 };
 
@@ -28,16 +33,14 @@ function createCalendarDate(yearText, month, day) {
   if (yearText.length !== 2 && yearText.length !== 4) return null;
   const year = Number(yearText) + (yearText.length === 2 ? 2000 : 0);
   if (year < YEAR_RANGE.min || year > YEAR_RANGE.max || month < 1 || month > 12) return null;
-  const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
-  return day >= 1 && day <= dayCount ? { year, month, day } : null;
+  const isInMonth = day >= 1 && Date.UTC(year, month - 1, day) < Date.UTC(year, month, 1);
+  return isInMonth ? { year, month, day } : null;
 }
 
 /** Returns the month of the last month name: a weekday such as "mar." (martes) comes before it. */
 function findMonth(text) {
-  const months = (text.match(/[a-z]{3,}/g) ?? []).map(
-    (word) => MONTH_PATTERNS.findIndex((pattern) => pattern.test(word)) + 1,
-  );
-  return months.filter(Boolean).pop();
+  const prefixes = text.match(MONTH_NAME);
+  return prefixes ? MONTHS_BY_PREFIX.get(prefixes[prefixes.length - 1]) : 0;
 }
 
 const inBothOrders = (date) => ({ dayFirst: date, monthFirst: date });
@@ -46,8 +49,12 @@ function parseCalendarDate(text) {
   const numbers = COMPACT_DATE.exec(text.trim())?.slice(1) ?? text.match(/\d+/g) ?? [];
   const [first, second, third] = numbers;
   if (numbers.length === 2) {
-    const [yearText, dayText] = first.length === 4 ? [first, second] : [second, first];
-    return inBothOrders(createCalendarDate(yearText, findMonth(text) ?? 0, Number(dayText)));
+    const month = findMonth(text);
+    return inBothOrders(
+      first.length === 4
+        ? createCalendarDate(first, month, Number(second))
+        : createCalendarDate(second, month, Number(first)),
+    );
   }
   if (numbers.length !== 3) return inBothOrders(null);
   if (first.length === 4) {
@@ -82,7 +89,7 @@ function convertSerialNumber(text) {
  */
 export function parseDate(cell) {
   if (cell.length > MAX_TEXT_LENGTH) return null;
-  const text = getSearchKey(cell);
+  const text = NON_ASCII.test(cell) ? getSearchKey(cell) : cell.trim().toLowerCase();
   if (SERIAL_NUMBER.test(text)) return parseDate(convertSerialNumber(text));
   const timeMatch = TIME.exec(text);
   const time = timeMatch && parseTime(timeMatch);
