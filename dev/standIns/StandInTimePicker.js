@@ -1,10 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
+
+import { useStyles } from '../../src/theme/ThemeContext';
 
 const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 /** Replaces the native picker with a text field that reports each complete HH:mm value. */
 export function StandInTimePicker({ value, onChange, label, displayText }) {
+  const styles = useStyles(createStyles);
   const [draft, setDraft] = useState(null);
 
   function handleChangeText(text) {
@@ -24,6 +27,16 @@ export function StandInTimePicker({ value, onChange, label, displayText }) {
   );
 }
 
-const styles = StyleSheet.create({
-  input: { width: 88, minHeight: 44, textAlign: 'center' },
-});
+function createStyles({ colors, minTargetSize, radius, typography }) {
+  return {
+    input: {
+      ...typography.rowTitle,
+      width: 80,
+      minHeight: minTargetSize,
+      borderRadius: radius.row,
+      backgroundColor: colors.surfaceRaised,
+      color: colors.text,
+      textAlign: 'center',
+    },
+  };
+}

@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import { createPhoneServices } from './src/services/createPhoneServices';
+
+const services = createPhoneServices();
+
+registerRootComponent(() => <App services={services} />);
