@@ -1,0 +1,86 @@
+// Drives a session through the store's actions, as the screens do.
+
+import { saveCheckIn } from '../../src/store/checkInActions';
+import { selectActiveSession } from '../../src/store/selectors';
+import { startSession } from '../../src/store/sessionActions';
+import { confirmSet, updateRow } from '../../src/store/setActions';
+import { getCurrentExercise, getPendingRows } from '../../src/training/session/progress';
+import { buildData, buildDay, buildExercise, buildItem, buildSession } from './builders';
+import { startStore } from './startStore';
+
+/** Bench Press (last time `benchSets`) then Barbell Row (50×10,10,10), and a spare chest exercise. */
+export function buildTwoExerciseData({ benchSets = '60×10,9,8', ...overrides } = {}) {
+  return buildData({
+    exercises: [
+      buildExercise(),
+      buildExercise({
+        id: 'row',
+        name: 'Barbell Row',
+        primaryMuscle: 'back',
+        loadZones: ['lowerBack'],
+      }),
+      buildExercise({
+        id: 'dumbbell',
+        name: 'Dumbbell Press',
+        equipment: 'dumbbell',
+        loadZones: [],
+      }),
+    ],
+    routineDays: [
+      buildDay({ items: [buildItem({ restSec: 60 }), buildItem({ exerciseId: 'row' })] }),
+    ],
+    sessions: [
+      buildSession({
+        exercises: [{ sets: benchSets }, { exerciseId: 'row', sets: '50×10,10,10' }],
+      }),
+    ],
+    ...overrides,
+  });
+}
+
+/** Saves a check-in with four equal ratings: 4 is green, 3 is yellow and 2 is red. */
+export function saveRatings(store, rating, pains = []) {
+  const ratings = { sleep: rating, energy: rating, muscles: rating, mood: rating };
+  saveCheckIn(store, { ratings, pains });
+}
+
+export async function startTraining({
+  data = buildTwoExerciseData(),
+  rating = 3,
+  pains,
+  ...options
+} = {}) {
+  const store = await startStore({ data, ...options });
+  saveRatings(store, rating, pains);
+  startSession(store);
+  return store;
+}
+
+export function getActiveSession(store) {
+  return selectActiveSession(store.getState());
+}
+
+export function getCard(store) {
+  return getCurrentExercise(getActiveSession(store));
+}
+
+/** Returns the `{ weight, reps }` of the unconfirmed rows on the current card. */
+export function getOpenRows(store) {
+  return getPendingRows(getCard(store)).map(({ weight, reps }) => ({ weight, reps }));
+}
+
+export function getRowAddress(store, row = getPendingRows(getCard(store))[0]) {
+  return { sessionExerciseId: getCard(store).id, rowId: row.id };
+}
+
+/** Confirms the next row of the current card after applying `changes`, and returns its address. */
+export function logSet(store, changes) {
+  const address = getRowAddress(store);
+  if (changes) updateRow(store, address, changes);
+  confirmSet(store, address);
+  return address;
+}
+
+export function logSets(store, count) {
+  for (let index = 0; index < count; index += 1) logSet(store);
+}

@@ -1,0 +1,81 @@
+import { createHistory } from '../../src/training/history';
+import { getSessionVolume } from '../../src/training/records';
+import { getSessionHighlights } from '../../src/training/summary';
+import { indexById } from '../../src/utils/collections';
+import { buildData, buildExercise, buildSession } from '../support/builders';
+
+const JUMP_OFFER = {
+  jumpOffered: true,
+  reason: { code: 'jumpAccepted', params: { weight: 60, jumpWeight: 62.5, unit: 'kg' } },
+};
+
+function getHighlights(lastSets, today, sessionOverrides) {
+  const session = buildSession({ date: '2027-01-11', exercises: [today], ...sessionOverrides });
+  const earlierSessions = lastSets ? [buildSession({ sets: lastSets })] : [];
+  const data = buildData({ sessions: [session, ...earlierSessions] });
+  const entries = getSessionHighlights(createHistory(data), {
+    session,
+    exercisesById: indexById(data.exercises),
+  });
+  return entries.flatMap(({ highlights }) => highlights);
+}
+
+test('reports a jump taken as a record', () => {
+  expect(getHighlights('60×12,12,12', { sets: '62.5×8,8,8', ...JUMP_OFFER })).toMatchObject([
+    { type: 'jumpTaken', set: { weight: 62.5 }, isRecord: true },
+  ]);
+});
+
+test('reports no jump taken when the old weight was lifted after all', () => {
+  expect(getHighlights('60×12,12,12', { sets: '60×12,12,11', ...JUMP_OFFER })).toEqual([]);
+});
+
+test('reports the reps gained and the jump earned', () => {
+  expect(getHighlights('60×12,11,10', { sets: '60×12,12,12' })).toMatchObject([
+    { type: 'repsGained', repCount: 3 },
+    { type: 'jumpEarned', weight: 62.5 },
+  ]);
+});
+
+test('promises no jump after a very heavy session', () => {
+  const highlights = getHighlights('60×12,12,12', { sets: '60×12,12,12' }, { feel: 'veryHeavy' });
+
+  expect(highlights).toEqual([{ type: 'jumpWithheld' }]);
+});
+
+test('reports a heavier set outside a jump as a weight record', () => {
+  expect(getHighlights('60×10,9,8', { sets: '65×6,6,6' })).toMatchObject([
+    { type: 'weightRecord' },
+  ]);
+});
+
+test('reports a first performance instead of a record', () => {
+  expect(getHighlights(null, { sets: '60×8,8,8' })).toMatchObject([{ type: 'firstPerformance' }]);
+});
+
+test('reports on a red day that the baseline is kept', () => {
+  const [highlight] = getHighlights('100×10,9,8', { sets: '90×10,9', isReduced: true });
+
+  expect(highlight.type).toBe('baselineKept');
+  expect(highlight.rows[0].weight).toBe(100);
+});
+
+test('reports on a red day that an earned jump still waits', () => {
+  expect(getHighlights('60×12,12,12', { sets: '52.5×12,12', isReduced: true })).toMatchObject([
+    { type: 'jumpWaiting', weight: 62.5 },
+  ]);
+});
+
+test('leaves warm-up sets and assistance out of the volume', () => {
+  const sets = [
+    { weight: 20, reps: 10, kind: 'warmup' },
+    { weight: 60, reps: 10 },
+  ];
+  const session = buildSession({ exercises: [{ sets }, { exerciseId: 'dip', sets: '30×10' }] });
+  const exercisesById = indexById([
+    buildExercise(),
+    buildExercise({ id: 'dip', isAssisted: true }),
+  ]);
+
+  expect(getSessionVolume(session, exercisesById, 'kg')).toBe(600);
+});
