@@ -2,6 +2,7 @@
 
 import { DEFAULT_SETTINGS } from '../src/constants/records';
 import { RATING_NAMES } from '../src/constants/rules';
+import { createHistory } from '../src/training/history';
 import { planDay } from '../src/training/planFromHistory';
 import { createCheckIn } from '../src/training/readiness';
 import { applyPlan, createSessionExercise } from '../src/training/session/applyPlan';
@@ -18,6 +19,8 @@ const DEMO_WEEKDAYS = [1, 2, 4, 6];
 const LARGE_HISTORY_WEEKDAYS = [1, 2, 3, 4, 5, 6];
 const SESSIONS_PER_MONTH = 17;
 const MIN_SETS_PER_SESSION = 13;
+// Enough recent sessions to hold two baselines of every exercise.
+const PLANNING_WINDOW = 48;
 
 /** Returns the start times of `count` sessions on `weekdays` before the day of `now`, oldest first. */
 function listStartTimes({ now, count, weekdays, random }) {
@@ -116,18 +119,19 @@ export function generateDemoHistory({ now, monthCount = 5, setCount, seed = 1, l
     createdAt: toIsoString(startTimes[0]),
   });
   const exercisesById = indexById(exercises);
-  const history = { sessions: [], routineDays };
+  const allSessions = [];
   const checkIns = startTimes.map((startTime, index) => {
     const earnsJump = index === startTimes.length - routineDays.length;
     const day = routineDays[index % routineDays.length];
     const checkIn = simulateCheckIn({ startTime, random, isGoodDay: earnsJump });
-    history.sessions.unshift(
+    const history = createHistory({ sessions: allSessions.slice(0, PLANNING_WINDOW), routineDays });
+    allSessions.unshift(
       simulateSession({ history, exercisesById, day, checkIn, startTime, random, earnsJump }),
     );
     return checkIn;
   });
 
-  const sessions = takeNewestSessions(history.sessions, setCount ?? Infinity);
+  const sessions = takeNewestSessions(allSessions, setCount ?? Infinity);
   return {
     settings: { ...DEFAULT_SETTINGS, language, disclaimerAccepted: true },
     exercises,

@@ -1,6 +1,5 @@
 // Maps the store's data to documents, a Map from storage key to records, and back.
 
-import { groupBy } from '../utils/collections';
 import { flattenSessions, nestSessions, sortCheckIns, sortSessions } from '../utils/sessionRecords';
 import { getCollection, getMonth, serializeDocument, SESSION_COLLECTIONS } from './documentFormat';
 
@@ -15,21 +14,29 @@ export const EMPTY_DATA = {
   sessions: [],
 };
 
-/** Returns `[month, records]` for each month in which the two arrays hold different references. */
+/** Returns the records of `a` and `b` between their common prefix and their common suffix. */
+function getDifferingRecords(a, b) {
+  const minLength = Math.min(a.length, b.length);
+  let prefixLength = 0;
+  while (prefixLength < minLength && a[prefixLength] === b[prefixLength]) prefixLength += 1;
+  let suffixLength = 0;
+  while (
+    suffixLength < minLength - prefixLength &&
+    a[a.length - 1 - suffixLength] === b[b.length - 1 - suffixLength]
+  ) {
+    suffixLength += 1;
+  }
+  return [a, b].flatMap((records) => records.slice(prefixLength, records.length - suffixLength));
+}
+
+/** Returns the records of each month in which one may have been added, replaced or removed. */
 function getChangedMonths(previousRecords, records, dateField) {
   if (previousRecords === records) return [];
   const getRecordMonth = (record) => record[dateField].slice(0, 7);
-  const previousGroups = groupBy(previousRecords, getRecordMonth);
-  const groups = groupBy(records, getRecordMonth);
-  return [...new Set([...previousGroups.keys(), ...groups.keys()])]
-    .map((month) => [month, groups.get(month) ?? []])
-    .filter(([month, group]) => {
-      const previousGroup = previousGroups.get(month) ?? [];
-      return (
-        previousGroup.length !== group.length ||
-        group.some((record, index) => record !== previousGroup[index])
-      );
-    });
+  const differingRecords = getDifferingRecords(previousRecords, records);
+  const groups = new Map(differingRecords.map((record) => [getRecordMonth(record), []]));
+  records.forEach((record) => groups.get(getRecordMonth(record))?.push(record));
+  return groups;
 }
 
 /** Returns the documents of `data` that may differ from those of `previousData`. */

@@ -1,3 +1,4 @@
+import { areSameElements } from '../utils/collections';
 import { SECOND_MS } from '../utils/time';
 import { createNotificationSync } from './createNotificationSync';
 import { refreshNotificationPermissions } from './notificationActions';
@@ -14,7 +15,7 @@ function watchState(store, selectors, listener) {
   let lastValues = select();
   return store.subscribe(() => {
     const values = select();
-    if (values.every((value, index) => value === lastValues[index])) return;
+    if (areSameElements(values, lastValues)) return;
     lastValues = values;
     listener(...values);
   });

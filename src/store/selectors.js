@@ -1,5 +1,6 @@
 import { getDueDay } from '../training/dueDay';
-import { indexById } from '../utils/collections';
+import { indexSessionsByExercise, isFinished } from '../training/history';
+import { areSameElements, indexById } from '../utils/collections';
 import { createSelector } from './createSelector';
 
 export const selectSettings = (state) => state.settings;
@@ -23,10 +24,22 @@ export const selectData = createSelector(
   }),
 );
 
-/** What the training rules read to find an item's performances. */
+/** Keeps its reference while only the active session changes, so logging a set reindexes nothing. */
+export const selectFinishedSessions = createSelector(
+  [selectSessions],
+  (sessions) => sessions.filter(isFinished),
+  areSameElements,
+);
+
+export const selectSessionsByExerciseId = createSelector(
+  [selectFinishedSessions],
+  indexSessionsByExercise,
+);
+
+/** The memoized equivalent of `createHistory`. */
 export const selectHistory = createSelector(
-  [selectSessions, selectRoutineDays],
-  (sessions, routineDays) => ({ sessions, routineDays }),
+  [selectSessionsByExerciseId, selectRoutineDays],
+  (sessionsByExerciseId, routineDays) => ({ sessionsByExerciseId, routineDays }),
 );
 
 /** Holds every exercise that a routine item or a session refers to. */
@@ -39,4 +52,4 @@ export const selectActiveSession = createSelector(
   (sessions) => sessions.find((session) => session.state === 'active') ?? null,
 );
 
-export const selectDueDay = createSelector([selectRoutineDays, selectSessions], getDueDay);
+export const selectDueDay = createSelector([selectRoutineDays, selectFinishedSessions], getDueDay);

@@ -1,6 +1,7 @@
 import { EMPTY_DATA } from '../storage/documents';
 import { isSessionResumable } from '../training/session/closeSession';
 import { restoreMissingRows } from '../training/session/rows';
+import { areSameElements } from '../utils/collections';
 import { updateActiveSession } from './activeSession';
 import { getDefaultSettings } from './createAppStore';
 import { addPlaceholderExercises } from './placeholderExercises';
@@ -10,8 +11,7 @@ import { showToast } from './toastActions';
 function restoreActiveRows(session) {
   if (!isSessionResumable(session)) return session;
   const exercises = session.exercises.map(restoreMissingRows);
-  const isUnchanged = exercises.every((entry, index) => entry === session.exercises[index]);
-  return isUnchanged ? session : { ...session, exercises };
+  return areSameElements(exercises, session.exercises) ? session : { ...session, exercises };
 }
 
 /** Replaces the store's data, and repairs what a stop between two writes can leave. */

@@ -8,6 +8,7 @@ import {
   selectCheckInsById,
   selectDueDay,
   selectExercisesById,
+  selectFinishedSessions,
   selectHistory,
   selectRoutineDays,
   selectSessions,
@@ -43,11 +44,9 @@ export const selectTodayPlan = createSelector(
 );
 
 export const selectSessionFinishedToday = createSelector(
-  [selectSessions, selectToday],
+  [selectFinishedSessions, selectToday],
   (sessions, today) =>
-    sessions.find(
-      ({ date, state, source }) => date === today && state === 'finished' && source === 'app',
-    ) ?? null,
+    sessions.find(({ date, source }) => date === today && source === 'app') ?? null,
 );
 
 /** The abandoned session that Today offers to save, or null. */

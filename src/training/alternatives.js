@@ -1,15 +1,5 @@
+import { getExerciseSessions } from './history';
 import { getPainfulZones, getUnreviewedZones } from './pain';
-
-/** Maps each exercise id to its latest session with a set. Iteration order is newest first. */
-export function getLastSessionByExerciseId(sessions) {
-  const lastSessions = new Map();
-  for (const session of sessions) {
-    for (const { exerciseId, sets } of session.exercises) {
-      if (sets.length > 0 && !lastSessions.has(exerciseId)) lastSessions.set(exerciseId, session);
-    }
-  }
-  return lastSessions;
-}
 
 function isAlternative(candidate, exercise, pains) {
   return (
@@ -23,10 +13,11 @@ function isAlternative(candidate, exercise, pains) {
 }
 
 /** Returns the exercises that can replace `exercise` today: last used first, then by name. */
-export function getAlternatives({ exercise, exercises, sessions, pains }) {
-  const lastSessions = getLastSessionByExerciseId(sessions);
-  const getLastUsedTime = ({ id }) =>
-    lastSessions.has(id) ? Date.parse(lastSessions.get(id).startedAt) : 0;
+export function getAlternatives({ exercise, exercises, history, pains }) {
+  const getLastUsedTime = ({ id }) => {
+    const [lastSession] = getExerciseSessions(history, id);
+    return lastSession ? Date.parse(lastSession.startedAt) : 0;
+  };
   return exercises
     .filter((candidate) => isAlternative(candidate, exercise, pains))
     .sort((a, b) => getLastUsedTime(b) - getLastUsedTime(a) || a.name.localeCompare(b.name));

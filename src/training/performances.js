@@ -1,5 +1,6 @@
 import { getNameKey } from '../utils/text';
 import { canBeBaseline } from './baseline';
+import { getExerciseSessions } from './history';
 import { getTopSet } from './records';
 
 // A plan reads the baseline and the one before it.
@@ -21,8 +22,9 @@ function collectPerformances(sessions, exerciseId, isAccepted) {
   const performances = [];
   let baselineCount = 0;
   for (const session of sessions) {
-    if (session.state !== 'finished') continue;
-    for (const sessionExercise of session.exercises) {
+    const { exercises } = session;
+    for (let index = 0; index < exercises.length; index += 1) {
+      const sessionExercise = exercises[index];
       if (sessionExercise.exerciseId !== exerciseId || sessionExercise.sets.length === 0) continue;
       if (!isAccepted(session, sessionExercise)) continue;
       const performance = toPerformance(session, sessionExercise);
@@ -55,8 +57,9 @@ function findImportOwner(candidates, session, sessionExercise, exercise) {
  * Returns the history that plans `exercise` for the routine item `routineItemId`, newest first.
  * Without a baseline of its own or a `startWeight`, the item borrows the exercise's latest ones.
  */
-export function getPerformances({ sessions, routineDays }, { routineItemId, item, exercise }) {
-  const candidates = routineDays.flatMap((day) =>
+export function getPerformances(history, { routineItemId, item, exercise }) {
+  const sessions = getExerciseSessions(history, exercise.id);
+  const candidates = history.routineDays.flatMap((day) =>
     day.items
       .filter(({ exerciseId }) => exerciseId === exercise.id)
       .map((dayItem) => ({ item: dayItem, dayNameKey: getNameKey(day.name) })),

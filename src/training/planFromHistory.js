@@ -1,7 +1,7 @@
 import { getPerformances } from './performances';
 import { planExercise } from './planExercise';
 
-/** Plans `exercise` in the slot of a routine item from `history`: `{ sessions, routineDays }`. */
+/** Plans `exercise` in the slot of a routine item. `createHistory` describes `history`. */
 export function planFromHistory(history, { routineItemId, item, exercise, checkIn }) {
   const performances = getPerformances(history, { routineItemId, item, exercise });
   return planExercise({ item, exercise, performances, checkIn });

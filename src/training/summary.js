@@ -1,13 +1,14 @@
 import { canBeBaseline, getCountedRows } from './baseline';
+import { getExerciseSessions } from './history';
 import { hasTakenJump } from './jump';
 import { planFromHistory } from './planFromHistory';
 import { PREVIEW_CHECK_IN } from './readiness';
 import { compareLoads, compareSets, getTopSet } from './records';
+import { hasWorkingSet } from './session/progress';
 
 function getBestSet(sessions, exercise) {
   const exerciseSets = [];
   for (const session of sessions) {
-    if (session.state !== 'finished') continue;
     for (const { exerciseId, sets } of session.exercises) {
       if (exerciseId === exercise.id) exerciseSets.push(...sets);
     }
@@ -48,9 +49,10 @@ function getNextTimeHighlight(nextPlan, isBaseline) {
     : null;
 }
 
-function getExerciseHighlights(context, sessionExercise) {
-  const { session, earlierSessions, routineDays, exercisesById } = context;
-  const exercise = exercisesById.get(sessionExercise.exerciseId);
+function getExerciseHighlights({ history, session, sessionExercise, exercise }) {
+  const { routineDays } = history;
+  const exerciseSessions = getExerciseSessions(history, exercise.id);
+  const earlierSessions = exerciseSessions.slice(exerciseSessions.indexOf(session) + 1);
   const { routineItemId } = sessionExercise;
   const routineItem = routineDays
     .flatMap((day) => day.items)
@@ -61,7 +63,7 @@ function getExerciseHighlights(context, sessionExercise) {
   };
   const planAfter = (sessions) =>
     planFromHistory(
-      { sessions, routineDays },
+      { sessionsByExerciseId: new Map([[exercise.id, sessions]]), routineDays },
       { routineItemId, item, exercise, checkIn: PREVIEW_CHECK_IN },
     );
 
@@ -79,11 +81,12 @@ function getExerciseHighlights(context, sessionExercise) {
  * Returns `{ sessionExercise, exercise, highlights }` for each exercise of the finished `session`
  * that has something to report, derived from the logs up to that session.
  */
-export function getSessionHighlights({ sessions, routineDays }, { session, exercisesById }) {
-  const earlierSessions = sessions.slice(sessions.indexOf(session) + 1);
-  const context = { session, earlierSessions, routineDays, exercisesById };
+export function getSessionHighlights(history, { session, exercisesById }) {
   return session.exercises
-    .filter(({ sets }) => sets.some((set) => set.kind === 'working'))
-    .map((sessionExercise) => getExerciseHighlights(context, sessionExercise))
+    .filter(hasWorkingSet)
+    .map((sessionExercise) => {
+      const exercise = exercisesById.get(sessionExercise.exerciseId);
+      return getExerciseHighlights({ history, session, sessionExercise, exercise });
+    })
     .filter(({ highlights }) => highlights.length > 0);
 }

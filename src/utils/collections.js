@@ -36,3 +36,7 @@ export function compareText(a, b) {
   if (a === b) return 0;
   return a < b ? -1 : 1;
 }
+
+export function areSameElements(a, b) {
+  return a.length === b.length && a.every((element, index) => element === b[index]);
+}

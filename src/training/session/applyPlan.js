@@ -24,7 +24,7 @@ function retargetRow(row, oldTarget, newTarget, exercise) {
   return {
     ...row,
     unit: exercise.unit,
-    weight: oldTarget?.weight === newTarget?.weight ? keptWeight : newTarget.weight,
+    weight: oldTarget?.weight === newTarget?.weight ? keptWeight : (newTarget.weight ?? keptWeight),
     reps: oldTarget?.reps === newTarget?.reps ? row.reps : newTarget.reps,
   };
 }
