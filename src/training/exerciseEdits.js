@@ -1,0 +1,58 @@
+import { DEFAULT_INCREMENTS } from '../constants/exercise';
+import { convertToExerciseUnit } from './weights';
+
+/** Returns the increment for a new `equipment` or `unit`. A custom one is kept within its unit. */
+export function getFollowingIncrement(previous, { equipment, unit }) {
+  const isCustom = previous.increment !== DEFAULT_INCREMENTS[previous.equipment][previous.unit];
+  return isCustom && unit === previous.unit
+    ? previous.increment
+    : DEFAULT_INCREMENTS[equipment][unit];
+}
+
+function markReviewed({ clearedZones, isPlaceholder, ...exercise }) {
+  return { ...exercise, needsReview: false };
+}
+
+/** Returns `exercise` with `changes`. Giving both a muscle and load zones completes its review. */
+export function applyExerciseChanges(exercise, changes) {
+  const changed = { ...exercise, ...changes };
+  const updated = {
+    ...changed,
+    name: changed.name.trim(),
+    increment: changes.increment ?? getFollowingIncrement(exercise, changed),
+  };
+  return changes.primaryMuscle && changes.loadZones ? markReviewed(updated) : updated;
+}
+
+/** Returns `item` with its `startWeight` moved from the unit of `source` to that of `target`. */
+export function convertStartWeight(item, source, target) {
+  if (item.startWeight === null || source.unit === target.unit) return item;
+  const startWeight = convertToExerciseUnit(
+    { weight: item.startWeight, unit: source.unit },
+    target,
+  );
+  return { ...item, startWeight };
+}
+
+function refersToExercise(session, id) {
+  return session.exercises.some(
+    ({ exerciseId, substitutedFromId }) => exerciseId === id || substitutedFromId === id,
+  );
+}
+
+export function isExerciseInSessions(sessions, exerciseId) {
+  return sessions.some((session) => refersToExercise(session, exerciseId));
+}
+
+/** Returns `session` with every reference to `sourceId` replaced by `targetId`. */
+export function repointSession(session, sourceId, targetId) {
+  if (!refersToExercise(session, sourceId)) return session;
+  const repointId = (id) => (id === sourceId ? targetId : id);
+  const exercises = session.exercises.map((sessionExercise) => {
+    const exerciseId = repointId(sessionExercise.exerciseId);
+    const originalId = repointId(sessionExercise.substitutedFromId);
+    const substitutedFromId = originalId === exerciseId ? null : originalId;
+    return { ...sessionExercise, exerciseId, substitutedFromId };
+  });
+  return { ...session, exercises };
+}
