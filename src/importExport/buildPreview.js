@@ -1,10 +1,6 @@
 import { sumBy } from './collections';
 import { suggestRoutine } from './routine/suggestRoutine';
 
-export function countSets(sessions) {
-  return sumBy(sessions, (session) => sumBy(session.exercises, (entry) => entry.sets.length));
-}
-
 function countSetsByExerciseId(sessions) {
   const counts = new Map();
   const addEntry = ({ exerciseId, sets }) =>
@@ -40,7 +36,7 @@ export function buildPreview(input) {
     firstDate: dates[0],
     lastDate: dates[dates.length - 1],
     sessions: newSessions,
-    setCount: countSets(newSessions),
+    setCount: sumBy([...setCounts.values()], (count) => count),
     duplicateSessionCount: fileSessions.length - newSessions.length,
     ...exercises,
     setCountByExerciseId: Object.fromEntries(setCounts),

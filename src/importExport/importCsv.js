@@ -1,4 +1,5 @@
-import { buildPreview, countSets } from './buildPreview';
+import { buildPreview } from './buildPreview';
+import { sumBy } from './collections';
 import { resolveExercises } from './exercises/resolveExercises';
 import { MAX_HISTORY_SET_COUNT } from './importLimits';
 import { runToCompletion } from './progress';
@@ -10,6 +11,10 @@ import { readRows } from './rows/readRows';
 import { buildSessions } from './sessions/buildSessions';
 import { groupWorkouts } from './sessions/groupWorkouts';
 
+function countSets(sessions) {
+  return sumBy(sessions, (session) => sumBy(session.exercises, (entry) => entry.sets.length));
+}
+
 /** Returns `{ source, workouts, skippedRows, ignoredRowCount }`, `{ question }` or `{ error }`. */
 function* readWorkouts({ text, answers, maxSetCount }) {
   const { header, error } = findHeader(text);
@@ -20,7 +25,7 @@ function* readWorkouts({ text, answers, maxSetCount }) {
   if (table.error) return table;
   const { rows, ignoredRowCount } = table;
 
-  const conventions = detectConventions({ rows, delimiter: header.delimiter, answers });
+  const conventions = detectConventions({ ...table, delimiter: header.delimiter, answers });
   if (conventions.question) return conventions;
 
   const workouts = yield* groupWorkouts({ rows, conventions, skipLog });
@@ -77,9 +82,6 @@ export function* importCsvInSteps({
     workouts,
     storedSessions: sessions,
   });
-  if (newSessions.length > 0 && storedSetCount + countSets(newSessions) > MAX_HISTORY_SET_COUNT) {
-    return createErrorResult('tooManySets', { maxSetCount: MAX_HISTORY_SET_COUNT });
-  }
 
   const preview = buildPreview({
     ...fileSummary,
@@ -90,6 +92,9 @@ export function* importCsvInSteps({
     now,
     getDayName,
   });
+  if (preview.setCount > 0 && storedSetCount + preview.setCount > MAX_HISTORY_SET_COUNT) {
+    return createErrorResult('tooManySets', { maxSetCount: MAX_HISTORY_SET_COUNT });
+  }
   return { preview };
 }
 

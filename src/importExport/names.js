@@ -4,12 +4,12 @@ import { getNameKey, getSearchKey } from '../utils/text';
 const KEPT_TAIL_LENGTH = 20;
 
 export function cleanName(text) {
-  return text.replace(/[\s\u200b]+/g, ' ').trim();
+  return text.replace(/[\s\0\u200b]+/g, ' ').trim();
 }
 
-/** Comparison key that ignores case, accents and all spaces. */
+/** Comparison key that ignores case, accents, spaces, dashes, apostrophes and a final period. */
 export function getMatchKey(name) {
-  return getSearchKey(name).replace(/ /g, '');
+  return getSearchKey(name.normalize('NFKC')).replace(/[ '‘’–—-]|\.$/g, '');
 }
 
 /** Cuts the middle out of a long name: its end usually holds the equipment or the variation. */

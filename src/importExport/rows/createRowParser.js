@@ -21,9 +21,9 @@ function joinSplitName(fields, { columns, width }) {
 }
 
 /**
- * Returns a function from a record to `{ isIgnored }`, `{ skipReason }` or a row. The date and the
+ * `parseRow` turns a record into `{ isIgnored }`, `{ skipReason }` or a row. The date and the
  * weight of a row stay text, because only the whole file tells how to read them; later stages
- * fill in `weight` and `exerciseId`.
+ * fill in `weight` and `exerciseId`. `dateTexts` and `weightTexts` collect the distinct cells.
  */
 export function createRowParser(header) {
   const { source, columns, width } = header;
@@ -61,10 +61,12 @@ export function createRowParser(header) {
 
   // Consecutive rows of one workout share this object, so its cells are kept and parsed once.
   let workout = null;
+  const dateTexts = new Set();
   function readWorkout(fields) {
     const dateText = fields[columns.date] ?? '';
     const name = readWorkoutName(fields);
     if (workout?.dateText !== dateText || workout.name !== name) {
+      dateTexts.add(dateText);
       workout = {
         dateText,
         name,
@@ -77,7 +79,17 @@ export function createRowParser(header) {
     return workout;
   }
 
-  return (record, rowNumber) => {
+  // Rows share one string for each distinct weight.
+  const weightTexts = [];
+  const readWeightText = createCellReader(
+    'weight',
+    memoize((cell) => {
+      weightTexts.push(cell);
+      return cell;
+    }),
+  );
+
+  function parseRow(record, rowNumber) {
     const hasSurplus = record.length > width;
     const fields = hasSurplus && source === 'fitNotes' ? joinSplitName(record, header) : record;
     const label = readLabel(fields);
@@ -108,9 +120,11 @@ export function createRowParser(header) {
       isReduced: readIsReduced(fields),
       setCount,
       reps,
-      weightText: fields[columns.weight] ?? '',
+      weightText: readWeightText(fields),
       weight: NaN,
       unit: readUnit(fields) ?? header.unit,
     };
-  };
+  }
+
+  return { parseRow, dateTexts, weightTexts };
 }

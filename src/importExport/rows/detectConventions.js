@@ -23,26 +23,19 @@ function createDateOrderQuestion(dateTexts, readDate) {
 }
 
 /**
- * Decides from all `rows` how the file writes dates and numbers. Returns `{ question }`, or
+ * Decides from all its cells how the file writes dates and numbers. Returns `{ question }`, or
  * `{ readTime, readWeight }`, which turn a cell into the result of `resolveDate` or `parseWeight`.
  */
-export function detectConventions({ rows, delimiter, answers }) {
-  const allDateTexts = new Set();
-  const weightTexts = new Set();
-  rows.forEach((row) => {
-    allDateTexts.add(row.workout.dateText);
-    weightTexts.add(row.weightText);
-  });
-
+export function detectConventions({ dateTexts, weightTexts, delimiter, answers }) {
   const readDate = memoize(parseDate);
-  const dateTexts = [...allDateTexts].filter((text) => readDate(text));
-  const dates = dateTexts.map(readDate);
+  const validDateTexts = dateTexts.filter(readDate);
+  const dates = validDateTexts.map(readDate);
   const dateOrder = detectDateOrder(dates) ?? answers.dateOrder;
-  const question = dateOrder ? null : createDateOrderQuestion(dateTexts, readDate);
+  const question = dateOrder ? null : createDateOrderQuestion(validDateTexts, readDate);
   if (question) return question;
 
   const hasTimes = hasTimesOfDay(dates);
-  const decimalMark = detectDecimalMark([...weightTexts]) ?? (delimiter === ';' ? ',' : '.');
+  const decimalMark = detectDecimalMark(weightTexts) ?? (delimiter === ';' ? ',' : '.');
   return {
     readTime: memoize((text) => {
       const date = readDate(text);

@@ -7,14 +7,14 @@ import { createRowParser } from './createRowParser';
 const ROWS_PER_CHUNK = 1000;
 
 /**
- * Reads the records below the header. Returns `{ rows, ignoredRowCount }` or `{ error }`. It stops
- * at `maxSetCount` sets, which bounds the memory that a file can take.
+ * Reads the records below the header. Returns `{ rows, ignoredRowCount, dateTexts, weightTexts }`
+ * or `{ error }`. It stops at `maxSetCount` sets, which bounds the memory that a file can take.
  */
 export function* readRows({ text, header, skipLog, maxSetCount }) {
   const reader = createCsvReader(text, header.delimiter, header.columns.exercise + 1);
   while (reader.getRowNumber() < header.rowNumber) reader.readRecord();
 
-  const parseRow = createRowParser(header);
+  const { parseRow, dateTexts, weightTexts } = createRowParser(header);
   const rows = [];
   let ignoredRowCount = 0;
   let setCount = 0;
@@ -38,5 +38,5 @@ export function* readRows({ text, header, skipLog, maxSetCount }) {
   if (reader.hasUnclosedQuote()) {
     return createErrorResult('unclosedQuote', { rowNumber: reader.getRowNumber() });
   }
-  return { rows, ignoredRowCount };
+  return { rows, ignoredRowCount, dateTexts: [...dateTexts], weightTexts };
 }

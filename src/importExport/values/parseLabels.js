@@ -8,7 +8,7 @@ const SET_LABEL_PATTERNS = {
   notSet: /^(resttimer|ruhezeit|temporizadordedescanso|minuteurderepos|note|nota|notiz)$/,
 };
 
-const getLabelKey = (cell) => getMatchKey(cell).replace(/[_-]/g, '');
+const getLabelKey = (cell) => getMatchKey(cell).replace(/_/g, '');
 
 /** Returns 'warmup', 'drop', 'extra', 'notSet' or, for a number or any other label, 'working'. */
 export function parseSetLabel(cell) {

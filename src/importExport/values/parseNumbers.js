@@ -1,9 +1,10 @@
 import { parseNumber } from '../../utils/parseNumber';
 import { getSearchKey } from '../../utils/text';
 
-const GROUPED_THOUSANDS = /^[1-9]([.,])\d{3}$/;
+const GROUPED_THOUSANDS = /^[1-9]([., '])\d{3}$/;
+const SCIENTIFIC = /^\d([.,]\d+)?e[+-]?\d+$/i;
 const WEIGHT_WITH_UNIT = /^(.*\d) ?([a-z]+)\.?$/;
-const NO_LOAD = /^(|-|–|—|bw|body ?weight|peso corporal|n\/?a|null|nan)$/;
+const NO_LOAD = /^(|-|–|—|bw|body ?weight|peso corporal)$/;
 const MAX_TEXT_LENGTH = 40;
 
 /** Returns 'kg', 'lb' or null. */
@@ -15,7 +16,9 @@ export function parseUnit(cell) {
 
 /** Parses a number with a decimal point or comma. Anything else is NaN. */
 export function parseDecimal(cell) {
-  return cell.length > MAX_TEXT_LENGTH ? NaN : (parseNumber(cell) ?? NaN);
+  if (cell.length > MAX_TEXT_LENGTH) return NaN;
+  const text = cell.normalize('NFKC').trim();
+  return SCIENTIFIC.test(text) ? Number(text.replace(',', '.')) : (parseNumber(text) ?? NaN);
 }
 
 /** Returns the decimal mark that the unambiguous `cells` use, or null when none has one. */
