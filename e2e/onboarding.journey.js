@@ -10,3 +10,14 @@ testJourney('onboarding ends on Today in the chosen language', async ({ openApp 
 
   await page.getByRole('tab', { name: t('common.tab.today'), selected: true }).waitFor();
 });
+
+testJourney('onboarding stays complete after a relaunch', async ({ openApp }) => {
+  const t = createTranslator('en');
+  const page = await openApp();
+  await page.getByRole('button', { name: t('onboarding.accept') }).tap();
+  await page.getByRole('tab', { name: t('common.tab.today') }).waitFor();
+
+  await page.reload();
+
+  await page.getByRole('tab', { name: t('common.tab.today'), selected: true }).waitFor();
+});

@@ -1,12 +1,8 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/records';
+import { generateDemoHistory } from '../demoHistory';
+import { seedStorage } from '../seedStorage';
 import { readDevSettings, resetDevSettings, updateDevSettings } from './devSettings';
 import { indexedDbStorage } from './indexedDbStorage';
-
-let generateDemoHistory, seedStorage;
-try {
-  ({ seedStorage } = require('../seedStorage'));
-  ({ generateDemoHistory } = require('../demoHistory'));
-} catch {}
 
 const EMPTY_COLLECTIONS = { exercises: [], routineDays: [], checkIns: [], sessions: [] };
 

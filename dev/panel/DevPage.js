@@ -9,6 +9,7 @@ const POLL_INTERVAL_MS = 250;
 export function DevPage() {
   const frameRef = useRef(null);
   const [connection, setConnection] = useState(null);
+  const [launchCount, setLaunchCount] = useState(0);
 
   useEffect(() => {
     const intervalId = setInterval(() => {
@@ -18,17 +19,15 @@ export function DevPage() {
     return () => clearInterval(intervalId);
   }, []);
 
+  function relaunchApp() {
+    setConnection(null);
+    setLaunchCount(launchCount + 1);
+  }
+
   return (
     <div className="dev-page">
-      <iframe ref={frameRef} title="Setlight" src={window.location.href} />
-      <aside>
-        {connection && (
-          <DevPanel
-            {...connection}
-            onRelaunch={() => frameRef.current.contentWindow.location.reload()}
-          />
-        )}
-      </aside>
+      <iframe key={launchCount} ref={frameRef} title="Setlight" src={window.location.href} />
+      <aside>{connection && <DevPanel {...connection} onRelaunch={relaunchApp} />}</aside>
     </div>
   );
 }

@@ -46,7 +46,7 @@
 .dev-page button {
   width: 140px;
   margin: 0 8px 8px 0;
-  padding: 9px 12px;
+  padding: 9px 6px;
   border: 0;
   border-radius: 8px;
   background: #48515e;
@@ -62,6 +62,7 @@
 .dev-page button.notification {
   display: grid;
   gap: 2px;
+  padding-inline: 12px;
   width: 288px;
   text-align: left;
 }
