@@ -1,0 +1,49 @@
+import { isSessionExpired, toAbandonedSession } from '../../training/session/closeSession';
+import { getLoggedSetCount } from '../../training/session/progress';
+import { indexById } from '../../utils/collections';
+import { sortSessions } from '../../utils/sessionRecords';
+import { mapSessionExercises } from './redirectReferences';
+
+const isActive = (session) => session.state === 'active';
+
+/** Undoing or deleting the last set also clears these fields; losing a document does not. */
+function hasLostSets({ sets, startedAt, status }) {
+  return sets.length === 0 && (startedAt !== null || status === 'done');
+}
+
+/** Gives `session` back the children that it lost to a corrupt document. */
+function repairSession(session, fileSession) {
+  if (session.exercises.length === 0 && fileSession.exercises.length > 0) {
+    const { exercises } = isActive(fileSession) ? toAbandonedSession(fileSession) : fileSession;
+    return { ...session, exercises };
+  }
+  return mapSessionExercises(session, (sessionExercise) => {
+    if (!hasLostSets(sessionExercise)) return sessionExercise;
+    const { sets = [] } = fileSession.exercises.find(({ id }) => id === sessionExercise.id) ?? {};
+    return sets.length > 0 ? { ...sessionExercise, sets } : sessionExercise;
+  });
+}
+
+/** Returns the merged `sessions`, the `newSessions` among them and `repairedSessionCount`. */
+export function mergeSessions(storedSessions, fileSessions, now) {
+  const storedById = indexById(storedSessions);
+  const fileById = indexById(fileSessions);
+  const keptSessions = storedSessions.map((session) =>
+    fileById.has(session.id) ? repairSession(session, fileById.get(session.id)) : session,
+  );
+
+  const unknownSessions = fileSessions.filter(({ id }) => !storedById.has(id));
+  const activeSession =
+    storedSessions.find(isActive) ??
+    unknownSessions.find((session) => isActive(session) && !isSessionExpired(session, now));
+  const newSessions = unknownSessions.flatMap((session) => {
+    if (!isActive(session) || session === activeSession) return [session];
+    return getLoggedSetCount(session) > 0 ? [toAbandonedSession(session)] : [];
+  });
+
+  return {
+    sessions: sortSessions([...keptSessions, ...newSessions]),
+    newSessions,
+    repairedSessionCount: keptSessions.filter((kept, i) => kept !== storedSessions[i]).length,
+  };
+}
