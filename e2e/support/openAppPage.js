@@ -1,3 +1,4 @@
+import '../../dev/node20Polyfills';
 import { callDevControl } from './devControls';
 
 export const VIEWPORTS = {
@@ -46,7 +47,7 @@ export async function openAppPage({ browser, url, problems }, options = {}) {
     }
   });
 
-  const preparation = createDeferred();
+  const preparation = Promise.withResolvers();
   await page.exposeFunction('prepareSetlight', () => preparation.promise);
   await page.goto(url);
   await prepareApp(page, { ...options, language });
@@ -64,12 +65,4 @@ async function prepareApp(page, { data, demoHistory, language, beforeLaunch, ...
     await callDevControl(page, 'seedData', storeData);
   }
   await beforeLaunch?.(page);
-}
-
-function createDeferred() {
-  const deferred = {};
-  deferred.promise = new Promise((resolve) => {
-    deferred.resolve = resolve;
-  });
-  return deferred;
 }
