@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow } from './FieldRow';
+import { Stepper } from './Stepper';
+
+function getLoadKind(exercise) {
+  if (exercise.isAssisted) return 'assistance';
+  return exercise.equipment === 'bodyweight' ? 'added' : 'external';
+}
+
+/** The weight and reps steppers of one set. `fields` comes from `useSetFields`. */
+export function SetFields({ fields }) {
+  const { t } = useTranslation();
+  const { exercise, unit, weightField, repsField } = fields;
+
+  return (
+    <FieldRow>
+      <Stepper
+        size="large"
+        label={t('common.field.weight')}
+        caption={t(`session.loadCaption.${getLoadKind(exercise)}`, { unit })}
+        {...weightField.stepperProps}
+      />
+      <Stepper
+        size="large"
+        label={t('common.field.reps')}
+        caption={t('common.unit.reps')}
+        {...repsField.stepperProps}
+      />
+    </FieldRow>
+  );
+}
