@@ -1,15 +1,3 @@
-/** Returns a Map from each key to its values, in their original order. */
-export function groupBy(values, getKey) {
-  const groups = new Map();
-  values.forEach((value) => {
-    const key = getKey(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  });
-  return groups;
-}
-
 /** Returns the most frequent value, the earliest on a tie, or undefined for no values. */
 export function findMostFrequent(values) {
   const counts = new Map();

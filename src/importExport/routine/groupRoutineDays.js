@@ -1,5 +1,5 @@
+import { groupBy } from '../../utils/collections';
 import { getSearchKey } from '../../utils/text';
-import { groupBy } from '../collections';
 import { cleanName, getMatchKey } from '../names';
 
 const MIN_SESSION_COUNT = 2;

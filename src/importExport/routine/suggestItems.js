@@ -1,6 +1,7 @@
 import { clampToLimit, LIMITS } from '../../constants/limits';
 import { convertWeight } from '../../training/weights';
-import { groupBy, sumBy } from '../collections';
+import { groupBy } from '../../utils/collections';
+import { sumBy } from '../collections';
 
 const RECENT_SESSION_COUNT = 5;
 

@@ -1,3 +1,4 @@
+import { indexById } from '../../utils/collections';
 import { DAY_MS } from '../../utils/time';
 import { createUniqueNamer } from '../names';
 import { groupRoutineDays } from './groupRoutineDays';
@@ -32,7 +33,7 @@ function getRecentSessions(sessions, now) {
  * `getDayName(number)` names a day that the file does not name.
  */
 export function suggestRoutine({ sessions, exercises, now, getDayName }) {
-  const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
+  const exercisesById = indexById(exercises);
   const days = groupRoutineDays(getRecentSessions(sessions, now))
     .map((group) => ({
       name: group.name,

@@ -1,5 +1,5 @@
+import { groupBy } from '../../utils/collections';
 import { MINUTE_MS, toIsoString } from '../../utils/time';
-import { groupBy } from '../collections';
 import { createStableId } from '../createStableId';
 
 /** Seconds are left out, because a spreadsheet drops them when it saves the file. */

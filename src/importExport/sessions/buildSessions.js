@@ -1,5 +1,6 @@
 import { convertWeight } from '../../training/weights';
-import { groupBy, memoize } from '../collections';
+import { groupBy } from '../../utils/collections';
+import { memoize } from '../collections';
 import { getMatchKey } from '../names';
 import { PROGRESS_RANGES, visitInChunks } from '../progress';
 import { buildSession, getBaseSessionId } from './buildSession';
