@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { LightDot } from '../../../components/LightDot';
+import { LIGHTS } from '../../../constants/records';
+import { getSessionLight } from '../../../store/historySelectors';
+import { selectCheckInsById } from '../../../store/selectors';
+import { useSelector } from '../../../store/StoreContext';
+import { useStyles } from '../../../theme/ThemeContext';
+import { groupBy } from '../../../utils/collections';
+
+/** Names each colour of the calendar, with how many of `sessions` have it. */
+export function CalendarLegend({ sessions }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const checkInsById = useSelector(selectCheckInsById);
+  const sessionsByLight = groupBy(sessions, (session) => getSessionLight(session, checkInsById));
+  const lights = [...LIGHTS, null].filter((light) => sessionsByLight.has(light));
+
+  return (
+    <View style={styles.legend}>
+      {lights.map((light) => (
+        <View key={light} style={styles.entry}>
+          <LightDot light={light} hasLabel={false} />
+          <AppText variant="detail" color="textSubtle">
+            {t(`history.calendar.legend.${light ?? 'none'}`, {
+              count: sessionsByLight.get(light).length,
+            })}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    legend: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      columnGap: spacing.lg,
+      rowGap: spacing.xs,
+      paddingTop: spacing.sm,
+    },
+    entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  };
+}

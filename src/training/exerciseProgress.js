@@ -1,0 +1,114 @@
+// A point is one finished session of an exercise: `{ session, dayNumber, topSet }`, with `topSet` in
+// the exercise's unit. A metric is the field of `topSet` that a graph plots: 'weight' or 'reps'.
+
+import { subtractMonths, toDayNumber } from '../utils/calendar';
+import { getExerciseSessions } from './history';
+import { hasTakenJump } from './jump';
+import { planFromHistory } from './planFromHistory';
+import { PREVIEW_CHECK_IN } from './readiness';
+import { compareSets, getTopSet } from './records';
+import { convertWeight } from './weights';
+
+/** The months that each range of the graph reaches back from today, shortest first. */
+export const RANGE_MONTH_COUNTS = { threeMonths: 3, sixMonths: 6, year: 12, all: null };
+export const RANGES = Object.keys(RANGE_MONTH_COUNTS);
+
+const MIN_DEFAULT_POINT_COUNT = 5;
+
+/** Returns the exercises of `session` that are `exerciseId`: a day can hold one twice. */
+export function getSessionExercises(session, exerciseId) {
+  return session.exercises.filter((sessionExercise) => sessionExercise.exerciseId === exerciseId);
+}
+
+export function getExerciseSets(session, exerciseId) {
+  const matches = getSessionExercises(session, exerciseId);
+  return matches.length === 1 ? matches[0].sets : matches.flatMap(({ sets }) => sets);
+}
+
+function convertSet(set, unit) {
+  if (set.unit === unit) return set;
+  return { ...set, unit, weight: Math.round(convertWeight(set.weight, set.unit, unit) * 10) / 10 };
+}
+
+/** Returns a point for each of `sessions` (newest first) with a working set, oldest first. */
+export function getProgressPoints(sessions, exercise) {
+  const points = [];
+  for (let index = sessions.length - 1; index >= 0; index -= 1) {
+    const session = sessions[index];
+    const topSet = getTopSet(getExerciseSets(session, exercise.id), exercise);
+    if (!topSet) continue;
+    const dayNumber = toDayNumber(session.date);
+    points.push({ session, dayNumber, topSet: convertSet(topSet, exercise.unit) });
+  }
+  return points;
+}
+
+/** A bodyweight exercise that never had a load progresses in reps. */
+export function getMetric(points, exercise) {
+  const isBodyweightBased = exercise.equipment === 'bodyweight' || exercise.isAssisted;
+  const hasLoad = points.some((point) => point.topSet.weight > 0);
+  return isBodyweightBased && !hasLoad ? 'reps' : 'weight';
+}
+
+/** Returns `{ difference, isImprovement }` from `fromPoint` to `toPoint`. */
+export function getChange(fromPoint, toPoint, { metric, exercise }) {
+  const difference = toPoint.topSet[metric] - fromPoint.topSet[metric];
+  const isLessBetter = metric === 'weight' && exercise.isAssisted;
+  return { difference, isImprovement: isLessBetter ? difference < 0 : difference > 0 };
+}
+
+export function getPointsInRange(points, range, today) {
+  const monthCount = RANGE_MONTH_COUNTS[range];
+  if (monthCount === null) return points;
+  const firstDayNumber = toDayNumber(subtractMonths(today, monthCount));
+  return points.filter((point) => point.dayNumber >= firstDayNumber);
+}
+
+/** Returns the shortest range with enough points to show a trend. */
+export function getDefaultRange(points, today) {
+  const minCount = Math.min(points.length, MIN_DEFAULT_POINT_COUNT);
+  return RANGES.find((range) => getPointsInRange(points, range, today).length >= minCount);
+}
+
+/** Returns the first point that reached the best set, or null without points. */
+function getRecordPoint(points, exercise) {
+  return points.reduce(
+    (record, point) => (compareSets(point.topSet, record.topSet, exercise) > 0 ? point : record),
+    points[0] ?? null,
+  );
+}
+
+/** Plans the routine item that trained `exercise` last, or returns null when none holds it. */
+function getNextPlan(history, exercise) {
+  const items = history.routineDays
+    .flatMap((day) => day.items)
+    .filter(({ exerciseId }) => exerciseId === exercise.id);
+  const checkIn = PREVIEW_CHECK_IN;
+  const plans = items
+    .map((item) => planFromHistory(history, { routineItemId: item.id, item, exercise, checkIn }))
+    .filter((plan) => plan.lastDate !== null);
+  return plans.reduce(
+    (latest, plan) => (plan.lastDate > latest.lastDate ? plan : latest),
+    plans[0] ?? null,
+  );
+}
+
+export function hasJumped(session, exerciseId) {
+  return session.exercises.some(
+    (sessionExercise) => sessionExercise.exerciseId === exerciseId && hasTakenJump(sessionExercise),
+  );
+}
+
+/** Returns `{ sessions, points, metric, recordPoint, jumpCount, nextPlan }` for `exercise`. */
+export function getExerciseProgress(history, exercise) {
+  const sessions = getExerciseSessions(history, exercise.id);
+  const points = getProgressPoints(sessions, exercise);
+  return {
+    sessions,
+    points,
+    metric: getMetric(points, exercise),
+    recordPoint: getRecordPoint(points, exercise),
+    jumpCount: sessions.filter((session) => hasJumped(session, exercise.id)).length,
+    nextPlan: getNextPlan(history, exercise),
+  };
+}

@@ -1,0 +1,23 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildData } from '../support/builders';
+import { renderApp } from '../support/renderApp';
+
+export function pressButton(name) {
+  return fireEvent.press(screen.getByRole('button', { name }));
+}
+
+export function pressRadio(name) {
+  return fireEvent.press(screen.getByRole('radio', { name }));
+}
+
+export function pressTab(name) {
+  return fireEvent.press(screen.getByRole('tab', { name }));
+}
+
+/** Launches the app on `buildData(dataOptions)`, on 11 January 2027, and opens History. */
+export async function openHistory(dataOptions) {
+  const services = await renderApp({ data: buildData(dataOptions) });
+  await pressTab('History');
+  return services;
+}
