@@ -28,3 +28,8 @@ export function createCheckIn({ id, date, createdAt, ratings, pains, skipped }) 
   const light = getLight(score, pains);
   return { id, date, createdAt, sleep, energy, muscles, mood, score, light, pains, skipped };
 }
+
+/** True when sharp pain gave `checkIn` a lower light than its score alone would. */
+export function isLightCapped(checkIn) {
+  return checkIn.light !== getLight(checkIn.score, []);
+}

@@ -1,2 +1,5 @@
+import { CheckInScreen } from '../../screens/today/checkIn/CheckInScreen';
+import { PainScreen } from '../../screens/today/checkIn/PainScreen';
+
 /** Route name to screen component. Every tab's stack registers these. */
-export const todayRoutes = {};
+export const todayRoutes = { CheckIn: CheckInScreen, Pain: PainScreen };

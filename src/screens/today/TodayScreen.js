@@ -1,11 +1,24 @@
-import { useTranslation } from 'react-i18next';
+import { selectActiveSession } from '../../store/selectors';
+import { useSelector } from '../../store/StoreContext';
+import { selectSessionFinishedToday, selectTodayDay } from '../../store/todaySelectors';
+import { ActiveSessionView } from './ActiveSessionView';
+import { FinishedView } from './FinishedView';
+import { NoRoutineView } from './NoRoutineView';
+import { PlanView } from './PlanView';
 
-import { Screen } from '../../components/Screen';
-import { TitleHeader } from '../../components/TitleHeader';
+const selectHasActiveSession = (state) => selectActiveSession(state) !== null;
+const selectHasChosenDay = (state) => state.chosenDayId !== null;
 
 export function TodayScreen() {
-  const { t } = useTranslation();
-  return (
-    <Screen header={<TitleHeader overline={t('common.appName')} title={t('common.tab.today')} />} />
-  );
+  const hasActiveSession = useSelector(selectHasActiveSession);
+  const hasChosenDay = useSelector(selectHasChosenDay);
+  const day = useSelector(selectTodayDay);
+  const finishedSession = useSelector(selectSessionFinishedToday);
+
+  if (hasActiveSession) return <ActiveSessionView />;
+  if (!day) return <NoRoutineView />;
+  if (finishedSession && !hasChosenDay) {
+    return <FinishedView session={finishedSession} nextDay={day} />;
+  }
+  return <PlanView day={day} finishedSession={finishedSession} />;
 }

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { selectFinishedSessions, selectRoutineDays } from '../../store/selectors';
+import { useSelector } from '../../store/StoreContext';
+import { selectCurrentCheckIn } from '../../store/todaySelectors';
+import { ReadinessCard } from './ReadinessCard';
+import { TodayLayout } from './TodayLayout';
+
+function getEmptyStateName(dayCount, sessionCount) {
+  if (dayCount > 0) return 'emptyDays';
+  return sessionCount > 0 ? 'historyOnly' : 'noRoutine';
+}
+
+/** Today while no routine day has an exercise. */
+export function NoRoutineView() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checkIn = useSelector(selectCurrentCheckIn);
+  const dayCount = useSelector(selectRoutineDays).length;
+  const sessionCount = useSelector(selectFinishedSessions).length;
+  const stateName = getEmptyStateName(dayCount, sessionCount);
+
+  function handleOpenRoutine() {
+    navigation.navigate('RoutineTab', { screen: 'Routine', pop: true });
+  }
+
+  const footer = (
+    <>
+      {dayCount > 0 ? (
+        <Button label={t('today.empty.addExercises')} onPress={handleOpenRoutine} />
+      ) : (
+        <Button
+          label={t('today.empty.createRoutine')}
+          onPress={() => navigation.navigate('CreateRoutine')}
+        />
+      )}
+      {sessionCount === 0 && (
+        <Button
+          variant="secondary"
+          label={t('today.empty.importHistory')}
+          isCompact
+          onPress={() => navigation.navigate('Import')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <TodayLayout title={t('common.tab.today')} footer={footer}>
+      {checkIn && <ReadinessCard checkIn={checkIn} />}
+      <EmptyState
+        illustration="routine"
+        title={t(`today.empty.${stateName}.title`)}
+        message={t(`today.empty.${stateName}.message`, { count: sessionCount })}
+      />
+    </TodayLayout>
+  );
+}

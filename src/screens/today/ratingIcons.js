@@ -1,0 +1,1 @@
+export const RATING_ICONS = { sleep: 'moon', energy: 'flash', muscles: 'body', mood: 'happy' };
