@@ -22,7 +22,11 @@ export function ActiveSessionView() {
     <TodayLayout
       title={dayName}
       footer={
-        <Button icon="play" label={t('today.resume')} onPress={() => navigation.navigate('Session')} />
+        <Button
+          icon="play"
+          label={t('today.resume')}
+          onPress={() => navigation.navigate('Session')}
+        />
       }
     >
       <ActiveSessionDetails />

@@ -86,7 +86,11 @@ function CheckInButtons() {
         accessibilityLabel={t('today.skipLabel')}
         onPress={() => skipCheckIn(store)}
       />
-      <Button icon="happy" label={t('today.checkIn')} onPress={() => navigation.navigate('CheckIn')} />
+      <Button
+        icon="happy"
+        label={t('today.checkIn')}
+        onPress={() => navigation.navigate('CheckIn')}
+      />
     </ButtonRow>
   );
 }

@@ -28,7 +28,6 @@ export function UnsavedSessionBanner() {
   };
 
   function handleSave(feel) {
-    setIsFeelVisible(false);
     saveAbandonedSession(store, session.id, feel);
     showToast(store, { type: 'success', messageKey: 'today.unsaved.saved' });
   }
