@@ -1,4 +1,4 @@
-import { getNextFireTime } from './getNextFireTime';
+import { getNextFireTime } from '../../src/utils/getNextFireTime';
 
 const DEFAULT_STATE = {
   permission: 'granted',

@@ -30,7 +30,7 @@ export async function captureScene({ browser, url, deviceScaleFactor }, scene, v
   );
 
   try {
-    await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
+    await page.getByRole('button').or(page.getByRole('heading')).first().waitFor();
     await scene.runSteps?.({ page, language, t: createTranslator(language) });
   } catch (error) {
     problems.push(error.message);

@@ -15,8 +15,9 @@ export function useExport() {
   async function startExport(fileFormat) {
     setBusyFormat(fileFormat);
     await waitForNextFrame();
-    await exportData(store, fileFormat);
+    const isShared = await exportData(store, fileFormat);
     setBusyFormat(null);
+    return isShared;
   }
 
   return { busyFormat, startExport };

@@ -1,8 +1,12 @@
-import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { NewerFormatScreen } from '../screens/storage/NewerFormatScreen';
 import { useSelector } from '../store/StoreContext';
+import { OnboardingFlow } from './OnboardingFlow';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator() {
+  const hasNewerFormat = useSelector((state) => state.storageStatus.hasNewerFormat);
   const isOnboarded = useSelector((state) => state.settings.disclaimerAccepted);
-  return isOnboarded ? <TabNavigator /> : <OnboardingScreen />;
+
+  if (hasNewerFormat) return <NewerFormatScreen />;
+  return isOnboarded ? <TabNavigator /> : <OnboardingFlow />;
 }

@@ -13,7 +13,7 @@ const FILE_FORMATS = {
 /**
  * Hands the data in memory to the share sheet as a dated 'json' or 'csv' file. The share sheet
  * does not report whether the file was saved, so success shows no message. Only a JSON file
- * restores everything, so only it sets `lastExportedAt`.
+ * restores everything, so only it sets `lastExportedAt`. Resolves to false after a failure.
  */
 export async function exportData(store, fileFormat) {
   const { clock, files } = store.services;
@@ -29,7 +29,8 @@ export async function exportData(store, fileFormat) {
     });
   } catch {
     showToast(store, { type: 'error', messageKey: 'settings.export.failed' });
-    return;
+    return false;
   }
   if (fileFormat === 'json') updateSettings(store, { lastExportedAt: exportedAt });
+  return true;
 }

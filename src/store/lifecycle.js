@@ -1,7 +1,11 @@
 import { areSameElements } from '../utils/collections';
 import { SECOND_MS } from '../utils/time';
 import { createNotificationSync } from './createNotificationSync';
-import { refreshNotificationPermissions } from './notificationActions';
+import {
+  ensureNotificationPermission,
+  refreshNotificationPermissions,
+} from './notificationActions';
+import { selectReminderCount } from './reminderActions';
 import { selectActiveSession, selectData } from './selectors';
 import { refreshDate } from './sessionActions';
 import { replaceData, retryStorage } from './storageActions';
@@ -29,6 +33,13 @@ function watchNotificationInputs(store, syncNotifications) {
     (state) => state.notificationStatus.exactAlarmPermission,
   ];
   return watchState(store, selectors, syncNotifications);
+}
+
+/** A reminder needs permission whether the lifter turned it on or a restore did. */
+function watchReminders(store) {
+  return watchState(store, [selectReminderCount], (reminderCount) => {
+    if (reminderCount > 0) ensureNotificationPermission(store);
+  });
 }
 
 function watchWriteFailures(store) {
@@ -68,6 +79,7 @@ export async function startApp(store) {
   unsubscribers.push(
     () => clearInterval(intervalId),
     watchNotificationInputs(store, syncNotifications),
+    watchReminders(store),
     services.clock.subscribeToForeground(refreshState),
     services.clock.subscribeToForeground(refreshNotifications),
   );

@@ -9,3 +9,10 @@ export function getNextFireTime({ hour, minute, weekday }, afterTimestamp) {
   }
   throw new RangeError(`Invalid repeat: hour=${hour}, minute=${minute}, weekday=${weekday}`);
 }
+
+/** The same for a reminder at `time` (HH:mm), which is daily unless it has `weekdays`. */
+export function getNextReminderTime({ time, weekdays }, afterTimestamp) {
+  const [hour, minute] = time.split(':').map(Number);
+  const repeats = weekdays?.map((weekday) => ({ hour, minute, weekday })) ?? [{ hour, minute }];
+  return Math.min(...repeats.map((repeat) => getNextFireTime(repeat, afterTimestamp)));
+}

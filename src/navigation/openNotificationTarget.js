@@ -1,0 +1,18 @@
+import { selectActiveSession } from '../store/selectors';
+import { refreshDate } from '../store/sessionActions';
+import { selectCurrentCheckIn } from '../store/todaySelectors';
+import { navigationRef } from './navigationRef';
+
+function getRouteName(state, target) {
+  if (target === 'checkIn' && !selectCurrentCheckIn(state)) return 'CheckIn';
+  if (target === 'session' && selectActiveSession(state)) return 'Session';
+  return 'Today';
+}
+
+/** Opens the screen of a pressed notification. `pop` returns to it when it is already open. */
+export function openNotificationTarget(store, target) {
+  // A press can arrive before the return to the foreground has updated the date.
+  refreshDate(store);
+  const screen = getRouteName(store.getState(), target);
+  navigationRef.navigate('TodayTab', { screen, pop: true });
+}
