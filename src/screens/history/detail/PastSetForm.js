@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { SetFields } from '../../../components/SetFields';
+import { useSetFields } from '../../../components/useSetFields';
+import { SET_KINDS } from '../../../constants/records';
+
+/** `onSave` gets a valid `{ weight, reps, kind }`. `onEdit` is called on every change. */
+export function PastSetForm({ set, exercise, onEdit, onSave, onDelete }) {
+  const { t } = useTranslation();
+  const fields = useSetFields({ set, exercise, onChange: onEdit });
+  const [kind, setKind] = useState(set.kind);
+
+  function changeKind(nextKind) {
+    setKind(nextKind);
+    onEdit();
+  }
+
+  function submitForm() {
+    const values = fields.readValues();
+    if (values) onSave({ ...values, kind });
+  }
+
+  return (
+    <>
+      <SetFields fields={fields} />
+      <ChipGroup
+        label={t('history.set.kind.label')}
+        options={SET_KINDS.map((value) => ({ value, label: t(`history.set.kind.${value}`) }))}
+        value={kind}
+        onChange={changeKind}
+      />
+      <Button label={t('common.action.save')} onPress={submitForm} />
+      {onDelete && (
+        <Button
+          label={t('history.set.delete')}
+          icon="trash-outline"
+          variant="dangerLink"
+          onPress={onDelete}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppPressable } from '../../../components/AppPressable';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { LightDot } from '../../../components/LightDot';
+import { Pill } from '../../../components/Pill';
+import { useFormat } from '../../../i18n/useFormat';
+import { useStyles } from '../../../theme/ThemeContext';
+import { getExerciseSets, hasJumped } from '../../../training/exerciseProgress';
+import { describeLight, joinDetails, joinLabels } from '../sessionText';
+import { useSessionLight } from '../useSessionLight';
+
+/** What `session` logged of `exercise`, without the warm-ups. */
+export const PerformanceRow = memo(function PerformanceRow({
+  session,
+  exercise,
+  isRecord,
+  onOpen,
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles(createStyles);
+  const light = useSessionLight(session);
+
+  const sets = getExerciseSets(session, exercise.id).filter(({ kind }) => kind !== 'warmup');
+  const setsText = format.formatSets(sets, exercise) || t('history.progress.warmupOnly');
+  const details = [format.formatMediumDate(session.date), describeLight(session, light, t)];
+  const recordText = isRecord && t('history.progress.record');
+  const jumpText = hasJumped(session, exercise.id) && t('history.exercise.jump');
+
+  return (
+    <AppPressable
+      label={joinLabels([...details, setsText, recordText, jumpText])}
+      style={styles.row}
+      onPress={() => onOpen(session.id)}
+    >
+      <LightDot light={light} hasLabel={false} />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">{setsText}</AppText>
+        <AppText variant="detail" color="textSubtle">
+          {joinDetails(details)}
+        </AppText>
+      </View>
+      {isRecord && <Pill tone="action" icon="trophy" label={recordText} />}
+      {!isRecord && Boolean(jumpText) && <Pill tone="green" icon="arrow-up" label={jumpText} />}
+      <Icon name="chevron-forward" color="textSubtle" size={18} style={styles.chevron} />
+    </AppPressable>
+  );
+});
+
+function createStyles({ spacing }) {
+  return {
+    row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
+    texts: { flex: 1 },
+    chevron: { marginHorizontal: -spacing.xs },
+  };
+}

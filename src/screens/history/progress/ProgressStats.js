@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { StatRow } from '../../../components/StatRow';
+import { StatTile } from '../../../components/StatTile';
+import { useFormat } from '../../../i18n/useFormat';
+
+function getRecordTile({ progress, exercise, t, format }) {
+  const { topSet } = progress.recordPoint;
+  const value = format.formatSet(topSet, exercise);
+  if (progress.metric === 'reps') return { value, label: t('history.progress.mostReps') };
+  if (!exercise.isAssisted) return { value, label: t('history.progress.heaviest') };
+  return {
+    value: `${format.formatWeight(topSet.weight, topSet.unit)} × ${topSet.reps}`,
+    label: t('history.progress.leastAssistance'),
+  };
+}
+
+/** Returns null when no jump lies ahead: outside the routine, or with no assistance left. */
+function getNextJumpTile({ progress: { nextPlan }, t, format }) {
+  if (!nextPlan) return null;
+  const { repsToJump, reason } = nextPlan;
+  if (repsToJump > 0) {
+    const value = t('common.count.reps', { count: repsToJump });
+    return { value, label: t('history.progress.toNextJump') };
+  }
+  if (reason.code === 'jump') {
+    const value = format.formatWeight(reason.params.jumpWeight, reason.params.unit);
+    return { value, label: t('history.progress.jumpEarned'), color: 'green' };
+  }
+  return reason.code === 'jumpWithheld'
+    ? { value: t('history.progress.onHold'), label: t('history.progress.nextJump') }
+    : null;
+}
+
+/** `progress` is the result of `getExerciseProgress`, with at least one point. */
+export function ProgressStats({ progress, exercise }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const context = { progress, exercise, t, format };
+  const sessionTile = {
+    value: format.formatNumber(progress.sessions.length),
+    label: t('history.progress.sessions'),
+  };
+
+  return (
+    <StatRow>
+      <StatTile {...getRecordTile(context)} />
+      <StatTile value={String(progress.jumpCount)} label={t('history.progress.jumps')} />
+      <StatTile {...(getNextJumpTile(context) ?? sessionTile)} />
+    </StatRow>
+  );
+}
