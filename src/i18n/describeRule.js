@@ -1,18 +1,29 @@
 import {
+  ABANDON_AFTER_HOURS,
   GREEN_EXTRA_REPS,
+  LATE_FINISH_MINUTES,
+  MAX_RATING,
+  RECURRING_PAIN_DAY_COUNT,
+  RECURRING_PAIN_WINDOW_DAYS,
   RED_SET_REDUCTION,
   RED_WEIGHT_REDUCTION_PERCENT,
   REPS_IN_RESERVE,
   TRAIN_LIGHT_PERCENT,
 } from '../constants/rules';
 
-const RULE_PARAMS = {
+/** The engine's thresholds, under the names that the messages of `rules` use. */
+export const RULE_PARAMS = {
+  maxRating: MAX_RATING,
   extraReps: GREEN_EXTRA_REPS,
   setReduction: RED_SET_REDUCTION,
   redPercent: RED_WEIGHT_REDUCTION_PERCENT,
   lightPercent: TRAIN_LIGHT_PERCENT,
   reserveMin: REPS_IN_RESERVE.min,
   reserveMax: REPS_IN_RESERVE.max,
+  painDayCount: RECURRING_PAIN_DAY_COUNT,
+  painWindowDays: RECURRING_PAIN_WINDOW_DAYS,
+  abandonHours: ABANDON_AFTER_HOURS,
+  lateMinutes: LATE_FINISH_MINUTES,
 };
 
 /** Returns the keys of the sentences under `rules.applied` that explain `reason`. */

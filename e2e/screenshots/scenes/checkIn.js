@@ -1,0 +1,33 @@
+import { clickButton, createTodayData } from '../todayData';
+
+const RATINGS = { sleep: 4, energy: 5, muscles: 3, mood: 2 };
+const data = createTodayData({ checkIn: { ratings: RATINGS } });
+
+async function openPainStep({ page, t }) {
+  await clickButton(page, t('today.redoLabel'));
+  await clickButton(page, t('checkIn.somethingHurts'));
+}
+
+function clickMarker({ page, t }, zone) {
+  const name = t('checkIn.markerLabel', { zone: t(`common.zone.${zone}`) });
+  return page.getByRole('button', { name }).first().click();
+}
+
+export const scenes = [
+  {
+    name: 'unrated',
+    data: createTodayData(),
+    runSteps: ({ page, t }) => clickButton(page, t('today.checkIn')),
+  },
+  { name: 'rated', data, runSteps: ({ page, t }) => clickButton(page, t('today.redoLabel')) },
+  { name: 'painEmpty', data, runSteps: openPainStep },
+  {
+    name: 'painMarked',
+    data,
+    async runSteps(context) {
+      await openPainStep(context);
+      await clickMarker(context, 'lowerBack');
+      await context.page.getByRole('radio', { name: context.t('common.painKind.sharp') }).click();
+    },
+  },
+];

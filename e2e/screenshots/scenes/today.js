@@ -1,0 +1,75 @@
+import { clickButton, clickExercise, createTodayData, LAST_SETS } from '../todayData';
+
+const GREEN = { ratings: { sleep: 4, energy: 5, muscles: 3, mood: 4 } };
+const SHARP_BACK = { zone: 'lowerBack', kind: 'sharp' };
+const DULL_ELBOW = { zone: 'elbow', kind: 'dull' };
+
+const createGreenData = createTodayData({ checkIn: GREEN });
+const createRedData = createTodayData({ checkIn: { rating: 2, pains: [SHARP_BACK, DULL_ELBOW] } });
+
+export const scenes = [
+  { name: 'noRoutine', data: {} },
+  {
+    name: 'noRoutineCheckedIn',
+    data: (options) => ({ checkIns: createGreenData(options).checkIns }),
+  },
+  { name: 'historyOnly', data: (options) => ({ ...createTodayData()(options), routineDays: [] }) },
+  {
+    name: 'emptyDays',
+    data: { routineDays: [{ id: 'day', name: 'A', order: 0, items: [] }] },
+  },
+  { name: 'preview', data: createTodayData() },
+  { name: 'green', data: createGreenData },
+  { name: 'red', data: createRedData },
+  { name: 'skipped', data: createTodayData({ checkIn: { rating: 3, skipped: true } }) },
+  {
+    name: 'recurringPain',
+    data: createTodayData({
+      checkIn: { ...GREEN, pains: [SHARP_BACK] },
+      earlierCheckIns: ['2027-01-04', '2027-01-08'].map((date) => ({ date, pains: [SHARP_BACK] })),
+    }),
+  },
+  {
+    name: 'changeDay',
+    data: createGreenData,
+    runSteps: ({ page, t }) => clickButton(page, t('today.changeDay')),
+  },
+  {
+    name: 'reasonExtraRep',
+    data: createGreenData,
+    runSteps: ({ page, language }) => clickExercise(page, 'barbellRow', language),
+  },
+  {
+    name: 'reasonSetAside',
+    data: createRedData,
+    runSteps: ({ page, language }) => clickExercise(page, 'barbellRow', language),
+  },
+  {
+    name: 'reasonFirstTime',
+    data: createTodayData({ hasHistory: false }),
+    runSteps: ({ page, language }) => clickExercise(page, 'benchPress', language),
+  },
+  {
+    name: 'active',
+    data: createGreenData,
+    async runSteps({ page, t }) {
+      await clickButton(page, t('today.start'));
+      await page.getByRole('tab', { name: t('common.tab.today') }).click();
+    },
+  },
+  {
+    name: 'done',
+    data: createTodayData({ checkIn: GREEN, session: { setsByExerciseId: LAST_SETS } }),
+  },
+  {
+    name: 'trainAgain',
+    data: createTodayData({ checkIn: GREEN, session: { setsByExerciseId: LAST_SETS } }),
+    runSteps: ({ page, t }) => clickButton(page, t('today.done.trainAgain')),
+  },
+  {
+    name: 'unsavedSession',
+    data: createTodayData({
+      session: { setsByExerciseId: LAST_SETS, date: '2027-01-10', state: 'abandoned', feel: null },
+    }),
+  },
+];
