@@ -10,6 +10,8 @@ import {
   updateActiveSession,
   withExercise,
 } from './activeSession';
+import { selectRoutineItems } from './selectors';
+import { createSubstitute } from './substitutes';
 
 function toSkipped(sessionExercise) {
   return { ...sessionExercise, status: 'skipped' };
@@ -18,10 +20,6 @@ function toSkipped(sessionExercise) {
 function toResumed(state, sessionExercise) {
   const status = sessionExercise.reason.code === 'trainLight' ? 'light' : 'planned';
   return replanExercise(state, { ...sessionExercise, status });
-}
-
-function listRoutineItems(state) {
-  return state.routineDays.flatMap((day) => day.items);
 }
 
 export function showExercise(store, sessionExerciseId) {
@@ -59,22 +57,6 @@ export function resumeExercise(store, sessionExerciseId) {
   );
 }
 
-/** Returns what would take the slot of `replaced` if it were swapped for `exerciseId`. */
-export function createSubstitute(state, replaced, exerciseId) {
-  const { sessionId, routineItemId, order } = replaced;
-  const originalId = replaced.substitutedFromId ?? replaced.exerciseId;
-  const routineItem = listRoutineItems(state).find(({ id }) => id === routineItemId);
-  const unplanned = createSessionExercise({
-    sessionId,
-    exerciseId,
-    routineItemId,
-    substitutedFromId: exerciseId === originalId ? null : originalId,
-    item: { ...replaced.item, startWeight: routineItem?.startWeight ?? null },
-    order,
-  });
-  return replanExercise(state, unplanned);
-}
-
 /** Swaps in `exerciseId`. Confirmed sets stay under the replaced exercise. */
 export function swapExercise(store, sessionExerciseId, exerciseId) {
   updateActiveSession(store, (session, state) => {
@@ -102,7 +84,7 @@ export function swapExercise(store, sessionExerciseId, exerciseId) {
 /** Adds an exercise to this session only, with the sets and range it has in the routine, if any. */
 export function addExerciseForToday(store, exerciseId) {
   updateActiveSession(store, (session, state) => {
-    const routineItem = listRoutineItems(state).find((item) => item.exerciseId === exerciseId);
+    const routineItem = selectRoutineItems(state).find((item) => item.exerciseId === exerciseId);
     const unplanned = createSessionExercise({
       sessionId: session.id,
       exerciseId,

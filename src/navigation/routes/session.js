@@ -1,2 +1,3 @@
-/** Route name to screen component. Every tab's stack registers these. */
-export const sessionRoutes = {};
+import { SessionScreen } from '../../screens/session/SessionScreen';
+
+export const sessionRoutes = { Session: SessionScreen };

@@ -73,3 +73,8 @@ export function findSubstitute(session, sessionExercise) {
   );
   return substitute ?? null;
 }
+
+/** Returns the set of `sessionExercise` that was confirmed last, or null. */
+export function getLastSet({ sets, endedAt }) {
+  return sets.findLast((set) => set.confirmedAt === endedAt) ?? null;
+}

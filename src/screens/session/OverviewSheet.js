@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { DividedList } from '../../components/DividedList';
+import { ListRow } from '../../components/ListRow';
+import { Pill } from '../../components/Pill';
+import { useFormat } from '../../i18n/useFormat';
+import { showExercise } from '../../store/sessionExerciseActions';
+import { useAppStore } from '../../store/StoreContext';
+import { getCurrentExercise, getPendingRows, isJumpPending } from '../../training/session/progress';
+import { closeBefore } from './closeBefore';
+import { useExercise } from './useExercise';
+
+const BADGES = {
+  skipped: { tone: 'neutral' },
+  setAside: { tone: 'red', icon: 'bandage' },
+  done: { tone: 'green', icon: 'checkmark' },
+  now: { tone: 'action' },
+  light: { tone: 'yellow' },
+  jump: { tone: 'green', icon: 'arrow-up' },
+};
+
+function getBadgeName(sessionExercise, isCurrent) {
+  const { status } = sessionExercise;
+  if (status === 'skipped' || status === 'setAside') return status;
+  if (getPendingRows(sessionExercise).length === 0) return 'done';
+  if (isCurrent) return 'now';
+  if (status === 'light') return 'light';
+  return isJumpPending(sessionExercise) ? 'jump' : null;
+}
+
+/** Every exercise of the session, to do in any order. */
+export function OverviewSheet({ session, onDiscard, onClose }) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const navigation = useNavigation();
+
+  return (
+    <BottomSheet title={t('session.overview.title')} subtitle={t('session.overview.subtitle')} onClose={onClose}>
+      <DividedList>
+        {session.exercises.map((sessionExercise) => (
+          <OverviewRow
+            key={sessionExercise.id}
+            sessionExercise={sessionExercise}
+            isCurrent={sessionExercise === getCurrentExercise(session)}
+            onPress={closeBefore(onClose, () => showExercise(store, sessionExercise.id))}
+          />
+        ))}
+        <ListRow
+          icon="add-circle-outline"
+          title={t('session.overview.add')}
+          onPress={closeBefore(onClose, () => navigation.navigate('ExercisePicker', { target: { type: 'session' } }))}
+        />
+        <ListRow isDestructive icon="trash-outline" title={t('session.discard.action')} onPress={closeBefore(onClose, onDiscard)} />
+      </DividedList>
+    </BottomSheet>
+  );
+}
+
+function OverviewRow({ sessionExercise, isCurrent, onPress }) {
+  const { t } = useTranslation();
+  const { formatPlan } = useFormat();
+  const exercise = useExercise(sessionExercise.exerciseId);
+  const { rows, sets } = sessionExercise;
+  const badgeName = getBadgeName(sessionExercise, isCurrent);
+  const badgeLabel = badgeName && t(`session.overview.${badgeName}`);
+  const subtitle =
+    sets.length > 0
+      ? t('session.overview.progress', { done: sets.length, count: rows.length })
+      : formatPlan(rows, exercise);
+
+  return (
+    <ListRow
+      title={exercise.name}
+      subtitle={subtitle}
+      label={[exercise.name, subtitle, badgeLabel].filter(Boolean).join(', ')}
+      trailing={badgeName && <Pill label={badgeLabel} {...BADGES[badgeName]} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { NotificationBanner } from '../../components/NotificationBanner';
+import { useScrollProps } from '../../components/useScrollProps';
+import { useStyles } from '../../theme/ThemeContext';
+import { getCurrentExercise, getLoggedSetCount } from '../../training/session/progress';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { ExerciseCard } from './ExerciseCard';
+import { LastSetCard } from './LastSetCard';
+import { UpNextCard } from './UpNextCard';
+import { useEditorScroll } from './useEditorScroll';
+
+export function SessionBody({ session }) {
+  const styles = useStyles(createStyles);
+  const pageProps = useScrollProps();
+  const [isBannerDismissed, setIsBannerDismissed] = useState(false);
+  const current = getCurrentExercise(session);
+  const { contentRef, editorProps, scrollProps } = useEditorScroll(current.id);
+  const setCount = getLoggedSetCount(session);
+  const layoutKey = [current.id, current.status, current.isJumpAnswered, setCount].join();
+
+  return (
+    <ScrollView {...pageProps} {...scrollProps}>
+      <DoubleTapGuard ref={contentRef} layoutKey={layoutKey} style={styles.content}>
+        {setCount > 0 && !isBannerDismissed && (
+          <NotificationBanner purpose="rest" onDismiss={() => setIsBannerDismissed(true)} />
+        )}
+        <LastSetCard session={session} current={current} />
+        <ExerciseCard
+          key={current.id}
+          session={session}
+          sessionExercise={current}
+          editorProps={editorProps}
+        />
+        <UpNextCard session={session} current={current} />
+      </DoubleTapGuard>
+    </ScrollView>
+  );
+}
+
+function createStyles({ spacing }) {
+  return { content: { gap: spacing.md } };
+}

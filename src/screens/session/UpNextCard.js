@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { useFormat } from '../../i18n/useFormat';
+import { showExercise } from '../../store/sessionExerciseActions';
+import { useAppStore } from '../../store/StoreContext';
+import { useStyles } from '../../theme/ThemeContext';
+import { getNextExercise, getPendingRows } from '../../training/session/progress';
+import { useExercise } from './useExercise';
+
+export function UpNextCard({ session, current }) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const styles = useStyles(createStyles);
+  const { formatPlan } = useFormat();
+  const next = getNextExercise(session, current.id);
+  const exercise = useExercise(next?.exerciseId);
+  if (!next) return null;
+
+  const numbers =
+    next.status === 'setAside'
+      ? t('session.overview.setAside')
+      : formatPlan(getPendingRows(next), exercise);
+
+  return (
+    <Card
+      label={`${t('session.upNext')}: ${exercise.name}, ${numbers}`}
+      style={styles.card}
+      onPress={() => showExercise(store, next.id)}
+    >
+      <View style={styles.titles}>
+        <AppText variant="overline" color="actionText">
+          {t('session.upNext')}
+        </AppText>
+        <AppText variant="rowTitle">{exercise.name}</AppText>
+      </View>
+      <AppText variant="detail" color="textSubtle" align="right" style={styles.numbers}>
+        {numbers}
+      </AppText>
+      <Icon name="chevron-forward" color="textSubtle" size={18} />
+    </Card>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+    titles: { flex: 1 },
+    numbers: { maxWidth: '45%' },
+  };
+}
