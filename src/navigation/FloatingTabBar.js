@@ -19,9 +19,13 @@ export function FloatingTabBar({ state, navigation, insets }) {
     if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name);
   }
 
+  function openSession() {
+    navigation.navigate('TodayTab', { screen: 'Session', initial: false, pop: true });
+  }
+
   return (
     <View style={[styles.container, { paddingBottom }, isKeyboardVisible && styles.hidden]}>
-      <RestDock />
+      <RestDock onOpenSession={openSession} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton

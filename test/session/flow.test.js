@@ -1,0 +1,90 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildData, buildExercise } from '../support/builders';
+import { buildTwoExerciseData } from '../support/sessionDriver';
+import { confirmSets, finishWithFeel, openSession, pressControl, readCurrentSet, readStoredRecords } from '../support/sessionScreen';
+
+const data = buildTwoExerciseData();
+
+test('the overview opens any exercise', async () => {
+  await openSession({ data });
+
+  await pressControl('All exercises');
+  await pressControl(/^Barbell Row/);
+
+  expect(readCurrentSet()).toEqual(['50', '10']);
+});
+
+test('a skipped exercise can be taken up again from the overview', async () => {
+  await openSession({ data });
+  await pressControl('Skip');
+  await pressControl('Skip exercise');
+
+  await pressControl('All exercises');
+  await pressControl(/^Bench Press.*Skipped$/);
+  await pressControl('Take it up again');
+
+  expect(readCurrentSet()).toEqual(['60', '10']);
+});
+
+test('Swap without an alternative says where to add one', async () => {
+  await openSession({ data: buildData() });
+
+  await pressControl('Swap');
+
+  expect(screen.getByText('No alternative; add one in Routine')).toBeOnTheScreen();
+});
+
+test('dull pain adds a caution line and keeps the rows', async () => {
+  await openSession({ data, pains: [{ zone: 'shoulder', kind: 'dull' }] });
+
+  expect(screen.getByText(/^Shoulder: dull pain/)).toBeOnTheScreen();
+  expect(readCurrentSet()).toEqual(['60', '10']);
+});
+
+test('an unreviewed exercise asks about the painful zone before its first set', async () => {
+  const exercises = [buildExercise({ loadZones: [], needsReview: true })];
+  await openSession({ data: buildData({ exercises }), pains: [{ zone: 'knee', kind: 'sharp' }] });
+  expect(screen.queryByRole('button', { name: 'Confirm set' })).toBeNull();
+
+  await pressControl('No');
+
+  expect(screen.getByRole('button', { name: 'Confirm set' })).toBeOnTheScreen();
+});
+
+test('Finish says how many sets are left', async () => {
+  await openSession({ data });
+  await confirmSets(2);
+
+  await pressControl('Finish');
+
+  expect(screen.getByText('4 sets are left')).toBeOnTheScreen();
+});
+
+test('Finish stores the feel', async () => {
+  const services = await openSession({ data });
+  await confirmSets(1);
+
+  await finishWithFeel('Very heavy');
+
+  expect(readStoredRecords(services, 'sessions')[0]).toMatchObject({ state: 'finished', feel: 'veryHeavy' });
+});
+
+test('Finish without a set offers Discard, which returns to Today', async () => {
+  const services = await openSession({ data: buildData() });
+
+  await pressControl('Finish');
+  await pressControl('Discard');
+
+  expect(screen.getByRole('button', { name: 'Start session' })).toBeOnTheScreen();
+  expect(readStoredRecords(services, 'sessions')).toEqual([]);
+});
+
+test('a session abandoned in the background gives way to Today', async () => {
+  const { clock } = await openSession({ data });
+  await confirmSets(1);
+
+  await act(() => clock.advance(13 * 3_600_000));
+
+  expect(screen.queryByRole('button', { name: 'Confirm set' })).toBeNull();
+});
