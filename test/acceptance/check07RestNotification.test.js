@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTwoExerciseData } from '../support/sessionDriver';
+import { buildTwoExerciseData } from '../support/builders';
 import { confirmSets, openSession } from '../support/sessionScreen';
 
 test('a set with 60 s of rest notifies at 60 s while the app is closed', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTwoExerciseData } from '../support/sessionDriver';
+import { buildTwoExerciseData } from '../support/builders';
 import { confirmSets, finishWithFeel, openSession, pressControl, readStoredRecords, typeInField } from '../support/sessionScreen';
 
 test.each(['Skip', 'Swap'])('%s on the bench press offers the chest exercise only', async (action) => {

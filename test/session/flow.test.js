@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildData, buildExercise } from '../support/builders';
-import { buildTwoExerciseData } from '../support/sessionDriver';
+import { buildData, buildExercise, buildTwoExerciseData } from '../support/builders';
 import { confirmSets, finishWithFeel, openSession, pressControl, readCurrentSet, readStoredRecords } from '../support/sessionScreen';
 
 const data = buildTwoExerciseData();

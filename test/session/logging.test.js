@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildTwoExerciseData } from '../support/sessionDriver';
+import { buildTwoExerciseData } from '../support/builders';
 import { chooseMenuAction, confirmSets, openSession, pressControl, readCurrentSet, typeInField } from '../support/sessionScreen';
 
 const data = buildTwoExerciseData();

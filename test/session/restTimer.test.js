@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildTwoExerciseData } from '../support/builders';
 import { advanceTimers, renderApp } from '../support/renderApp';
-import { buildTwoExerciseData } from '../support/sessionDriver';
 import { confirmSets, openSession, pressControl } from '../support/sessionScreen';
 
 async function startRest() {

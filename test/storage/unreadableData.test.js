@@ -4,8 +4,9 @@ import { finishSession, startSession } from '../../src/store/sessionActions';
 import { updateSettings } from '../../src/store/settingsActions';
 import { retryStorage } from '../../src/store/storageActions';
 import { getLoggedSetCount } from '../../src/training/session/progress';
+import { buildTwoExerciseData } from '../support/builders';
 import { createFakeStorage } from '../support/createFakeStorage';
-import { buildTwoExerciseData, logSet, saveRatings } from '../support/sessionDriver';
+import { logSet, saveRatings } from '../support/sessionDriver';
 import { flushPromises, restartStore, startStore } from '../support/startStore';
 
 /** Holds one session of six sets in January 2027. */

@@ -3,9 +3,9 @@ import { findOversizedDocument } from '../../src/storage/documents';
 import { selectData } from '../../src/store/selectors';
 import { updateSettings } from '../../src/store/settingsActions';
 import { deleteAllData, retryStorage } from '../../src/store/storageActions';
-import { buildData, buildSession } from '../support/builders';
+import { buildData, buildSession, buildTwoExerciseData } from '../support/builders';
 import { createFakeStorage } from '../support/createFakeStorage';
-import { buildTwoExerciseData, getCard, logSet, startTraining } from '../support/sessionDriver';
+import { getCard, logSet, startTraining } from '../support/sessionDriver';
 import { flushPromises, restartStore, startStore } from '../support/startStore';
 
 function listWrittenKeys(storage) {

@@ -10,17 +10,8 @@ import {
   updateRow,
 } from '../../src/store/setActions';
 import { selectTodayPlan } from '../../src/store/todaySelectors';
-import { buildData, parseRows } from '../support/builders';
-import {
-  buildTwoExerciseData,
-  getActiveSession,
-  getCard,
-  getOpenRows,
-  getRowAddress,
-  logSet,
-  logSets,
-  startTraining,
-} from '../support/sessionDriver';
+import { buildData, buildTwoExerciseData, parseRows } from '../support/builders';
+import { getActiveSession, getCard, getOpenRows, getRowAddress, logSet, logSets, startTraining } from '../support/sessionDriver';
 
 function startAfter(benchSets) {
   return startTraining({ data: buildTwoExerciseData({ benchSets }) });

@@ -141,3 +141,33 @@ export function buildData({
     sessions: sortSessions(sessions),
   };
 }
+
+/** Bench Press (last time `benchSets`) then Barbell Row (50×10,10,10), and a spare chest exercise. */
+export function buildTwoExerciseData({ benchSets = '60×10,9,8', ...overrides } = {}) {
+  return buildData({
+    exercises: [
+      buildExercise(),
+      buildExercise({
+        id: 'row',
+        name: 'Barbell Row',
+        primaryMuscle: 'back',
+        loadZones: ['lowerBack'],
+      }),
+      buildExercise({
+        id: 'dumbbell',
+        name: 'Dumbbell Press',
+        equipment: 'dumbbell',
+        loadZones: [],
+      }),
+    ],
+    routineDays: [
+      buildDay({ items: [buildItem({ restSec: 60 }), buildItem({ exerciseId: 'row' })] }),
+    ],
+    sessions: [
+      buildSession({
+        exercises: [{ sets: benchSets }, { exerciseId: 'row', sets: '50×10,10,10' }],
+      }),
+    ],
+    ...overrides,
+  });
+}

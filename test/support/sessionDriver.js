@@ -5,38 +5,8 @@ import { selectActiveSession } from '../../src/store/selectors';
 import { startSession } from '../../src/store/sessionActions';
 import { confirmSet, updateRow } from '../../src/store/setActions';
 import { getCurrentExercise, getPendingRows } from '../../src/training/session/progress';
-import { buildData, buildDay, buildExercise, buildItem, buildSession } from './builders';
+import { buildTwoExerciseData } from './builders';
 import { startStore } from './startStore';
-
-/** Bench Press (last time `benchSets`) then Barbell Row (50×10,10,10), and a spare chest exercise. */
-export function buildTwoExerciseData({ benchSets = '60×10,9,8', ...overrides } = {}) {
-  return buildData({
-    exercises: [
-      buildExercise(),
-      buildExercise({
-        id: 'row',
-        name: 'Barbell Row',
-        primaryMuscle: 'back',
-        loadZones: ['lowerBack'],
-      }),
-      buildExercise({
-        id: 'dumbbell',
-        name: 'Dumbbell Press',
-        equipment: 'dumbbell',
-        loadZones: [],
-      }),
-    ],
-    routineDays: [
-      buildDay({ items: [buildItem({ restSec: 60 }), buildItem({ exerciseId: 'row' })] }),
-    ],
-    sessions: [
-      buildSession({
-        exercises: [{ sets: benchSets }, { exerciseId: 'row', sets: '50×10,10,10' }],
-      }),
-    ],
-    ...overrides,
-  });
-}
 
 /** Saves a check-in with four equal ratings: 4 is green, 3 is yellow and 2 is red. */
 export function saveRatings(store, rating, pains = []) {
