@@ -27,13 +27,16 @@ testJourney('pain, Train light, undo and Swap in one session', async ({ openApp 
   await page.getByRole('button', { name: 'Bench Press, 1 of 3 sets, Skipped' }).waitFor();
 });
 
-testJourney('a double tap on Confirm set logs one set and changes nothing else', async ({ openApp }) => {
-  const page = await openApp({ data: buildTwoExerciseData() });
-  await checkInAndStart(page, 3);
+testJourney(
+  'a double tap on Confirm set logs one set and changes nothing else',
+  async ({ openApp }) => {
+    const page = await openApp({ data: buildTwoExerciseData() });
+    await checkInAndStart(page, 3);
 
-  await page.getByRole('button', { name: 'Confirm set' }).dblclick({ delay: 40 });
+    await page.getByRole('button', { name: 'Confirm set' }).dblclick({ delay: 40 });
 
-  await waitForText(page, 'Set 2');
-  await tapControl(page, 'Confirm set');
-  await page.getByRole('button', { name: 'Set 2 done, 60 kg × 9. Edit' }).waitFor();
-});
+    await waitForText(page, 'Set 2');
+    await tapControl(page, 'Confirm set');
+    await page.getByRole('button', { name: 'Set 2 done, 60 kg × 9. Edit' }).waitFor();
+  },
+);

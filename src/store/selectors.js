@@ -45,7 +45,9 @@ export const selectHistory = createSelector(
 /** Holds every exercise that a routine item or a session refers to. */
 export const selectExercisesById = createSelector([selectExercises], indexById);
 
-export const selectRoutineItems = createSelector([selectRoutineDays], (days) => days.flatMap((day) => day.items));
+export const selectRoutineItems = createSelector([selectRoutineDays], (days) =>
+  days.flatMap((day) => day.items),
+);
 
 export const selectCheckInsById = createSelector([selectCheckIns], indexById);
 

@@ -38,13 +38,14 @@ function takeGroup(groups, parentId) {
 export function nestSessions({ sessions, sessionExercises, setLogs }) {
   const exerciseGroups = groupBy(sessionExercises, (record) => record.sessionId);
   const setGroups = groupBy(setLogs, (record) => record.sessionExerciseId);
-  const nestedSessions = sessions.map((session) => ({
-    ...session,
-    exercises: takeGroup(exerciseGroups, session.id).map((sessionExercise) => ({
-      ...sessionExercise,
-      sets: takeGroup(setGroups, sessionExercise.id),
-    })),
-  }));
+  // Object.assign gives all copies one hidden class, which a spread followed by a field does not.
+  const attachSets = (sessionExercise) =>
+    Object.assign({}, sessionExercise, { sets: takeGroup(setGroups, sessionExercise.id) });
+  const nestedSessions = sessions.map((session) =>
+    Object.assign({}, session, {
+      exercises: takeGroup(exerciseGroups, session.id).map(attachSets),
+    }),
+  );
   const orphans = {
     sessionExercises: [...exerciseGroups.values()].flat(),
     setLogs: [...setGroups.values()].flat(),

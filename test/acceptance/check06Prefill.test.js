@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildData, buildSession } from '../support/builders';
-import { confirmSets, openSession, readCurrentSet, readStoredRecords } from '../support/sessionScreen';
+import {
+  confirmSets,
+  openSession,
+  readCurrentSet,
+  readStoredRecords,
+} from '../support/sessionScreen';
 
 const data = buildData({ sessions: [buildSession({ date: '2026-12-30', sets: '60×10,9,8' })] });
 

@@ -5,12 +5,11 @@ import { buildData, buildDay, buildExercise, buildItem, buildSession } from '../
 import { openSession, pressControl, readCurrentSet } from '../support/sessionScreen';
 
 const data = buildData({
-  exercises: [
-    buildCatalogExercise('deadlift'),
-    buildCatalogExercise('latPulldown'),
-  ],
+  exercises: [buildCatalogExercise('deadlift'), buildCatalogExercise('latPulldown')],
   routineDays: [
-    buildDay({ items: [buildItem({ exerciseId: 'deadlift' }), buildItem({ exerciseId: 'latPulldown' })] }),
+    buildDay({
+      items: [buildItem({ exerciseId: 'deadlift' }), buildItem({ exerciseId: 'latPulldown' })],
+    }),
   ],
   sessions: [
     buildSession({

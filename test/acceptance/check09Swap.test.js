@@ -1,16 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTwoExerciseData } from '../support/builders';
-import { confirmSets, finishWithFeel, openSession, pressControl, readStoredRecords, typeInField } from '../support/sessionScreen';
+import {
+  confirmSets,
+  finishWithFeel,
+  openSession,
+  pressControl,
+  readStoredRecords,
+  typeInField,
+} from '../support/sessionScreen';
 
-test.each(['Skip', 'Swap'])('%s on the bench press offers the chest exercise only', async (action) => {
-  await openSession({ data: buildTwoExerciseData() });
+test.each(['Skip', 'Swap'])(
+  '%s on the bench press offers the chest exercise only',
+  async (action) => {
+    await openSession({ data: buildTwoExerciseData() });
 
-  await pressControl(action);
+    await pressControl(action);
 
-  expect(screen.getByText('Dumbbell Press')).toBeOnTheScreen();
-  expect(screen.queryByText('Barbell Row')).toBeNull();
-});
+    expect(screen.getByText('Dumbbell Press')).toBeOnTheScreen();
+    expect(screen.queryByText('Barbell Row')).toBeNull();
+  },
+);
 
 test('the logs of the substitute are saved with substitutedFromId', async () => {
   const services = await openSession({ data: buildTwoExerciseData({ sessions: [] }) });

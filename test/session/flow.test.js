@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildData, buildExercise, buildTwoExerciseData } from '../support/builders';
-import { confirmSets, finishWithFeel, openSession, pressControl, readCurrentSet, readStoredRecords } from '../support/sessionScreen';
+import {
+  confirmSets,
+  finishWithFeel,
+  openSession,
+  pressControl,
+  readCurrentSet,
+  readStoredRecords,
+} from '../support/sessionScreen';
 
 const data = buildTwoExerciseData();
 
@@ -66,7 +73,10 @@ test('Finish stores the feel', async () => {
 
   await finishWithFeel('Very heavy');
 
-  expect(readStoredRecords(services, 'sessions')[0]).toMatchObject({ state: 'finished', feel: 'veryHeavy' });
+  expect(readStoredRecords(services, 'sessions')[0]).toMatchObject({
+    state: 'finished',
+    feel: 'veryHeavy',
+  });
 });
 
 test('Finish without a set offers Discard, which returns to Today', async () => {

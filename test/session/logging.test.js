@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTwoExerciseData } from '../support/builders';
-import { chooseMenuAction, confirmSets, openSession, pressControl, readCurrentSet, typeInField } from '../support/sessionScreen';
+import {
+  chooseMenuAction,
+  confirmSets,
+  openSession,
+  pressControl,
+  readCurrentSet,
+  typeInField,
+} from '../support/sessionScreen';
 
 const data = buildTwoExerciseData();
 

@@ -12,8 +12,23 @@ import {
 } from '../../src/store/sessionExerciseActions';
 import { confirmSet } from '../../src/store/setActions';
 import { selectCurrentCheckIn } from '../../src/store/todaySelectors';
-import { buildData, buildExercise, buildSession, buildTwoExerciseData, parseRows } from '../support/builders';
-import { getActiveSession, getCard, getOpenRows, getRowAddress, logSet, logSets, saveRatings, startTraining } from '../support/sessionDriver';
+import {
+  buildData,
+  buildExercise,
+  buildSession,
+  buildTwoExerciseData,
+  parseRows,
+} from '../support/builders';
+import {
+  getActiveSession,
+  getCard,
+  getOpenRows,
+  getRowAddress,
+  logSet,
+  logSets,
+  saveRatings,
+  startTraining,
+} from '../support/sessionDriver';
 
 const SHARP_SHOULDER = [{ zone: 'shoulder', kind: 'sharp' }];
 

@@ -11,7 +11,15 @@ import {
 } from '../../src/store/setActions';
 import { selectTodayPlan } from '../../src/store/todaySelectors';
 import { buildData, buildTwoExerciseData, parseRows } from '../support/builders';
-import { getActiveSession, getCard, getOpenRows, getRowAddress, logSet, logSets, startTraining } from '../support/sessionDriver';
+import {
+  getActiveSession,
+  getCard,
+  getOpenRows,
+  getRowAddress,
+  logSet,
+  logSets,
+  startTraining,
+} from '../support/sessionDriver';
 
 function startAfter(benchSets) {
   return startTraining({ data: buildTwoExerciseData({ benchSets }) });

@@ -19,10 +19,15 @@ function createScene(name, runSteps, options) {
     data: createData(options),
     beforeLaunch: options?.beforeLaunch,
     async runSteps({ page, t }) {
-      const tap = (key, role = 'button') => page.getByRole(role, { name: t(key), exact: true }).tap();
+      const tap = (key, role = 'button') =>
+        page.getByRole(role, { name: t(key), exact: true }).tap();
       const showExercise = async (index) => {
         await tap('session.overview.title');
-        await page.getByRole('dialog').getByRole('button').nth(index + 1).tap();
+        await page
+          .getByRole('dialog')
+          .getByRole('button')
+          .nth(index + 1)
+          .tap();
       };
       const logFirstSet = async () => {
         await tap('common.action.confirm');

@@ -25,7 +25,11 @@ function listSetActions({ store, t, sessionExercise }) {
       icon: jumpAccepted ? 'arrow-undo-outline' : 'arrow-up-circle-outline',
       onPress: () => answerJump(store, id, !jumpAccepted),
     },
-    { label: t('session.menu.addSet'), icon: 'add-circle-outline', onPress: () => addSet(store, id) },
+    {
+      label: t('session.menu.addSet'),
+      icon: 'add-circle-outline',
+      onPress: () => addSet(store, id),
+    },
     isTrainable(sessionExercise) && {
       label: t('session.menu.addWarmup'),
       icon: 'flame-outline',
@@ -44,7 +48,11 @@ export function CardMenu({ sessionExercise, exercise, onOpenNote, onClose }) {
 
   const actions = [
     ...listSetActions({ store, t, sessionExercise }),
-    { label: t('session.menu.reportPain'), icon: 'bandage-outline', onPress: () => navigation.navigate('Pain') },
+    {
+      label: t('session.menu.reportPain'),
+      icon: 'bandage-outline',
+      onPress: () => navigation.navigate('Pain'),
+    },
     {
       label: t(exercise.note === '' ? 'session.menu.addNote' : 'session.menu.editNote'),
       icon: 'document-text-outline',

@@ -15,7 +15,14 @@ const REASON_LOOKS = {
 const DEFAULT_REASON_LOOK = { icon: 'information-circle-outline', color: 'actionText' };
 
 /** The lines under a card's title: the reason, the caution for dull pain and the lasting note. */
-export function CardNotes({ sessionExercise, exercise, plan, isReasonVisible, onOpenReason, onOpenNote }) {
+export function CardNotes({
+  sessionExercise,
+  exercise,
+  plan,
+  isReasonVisible,
+  onOpenReason,
+  onOpenNote,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const { reason } = sessionExercise;

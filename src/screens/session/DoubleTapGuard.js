@@ -16,7 +16,11 @@ export function DoubleTapGuard({ layoutKey, style, ...viewProps }) {
   }, [layoutKey]);
 
   return (
-    <View collapsable={false} style={[style, settledKey !== layoutKey && styles.locked]} {...viewProps} />
+    <View
+      collapsable={false}
+      style={[style, settledKey !== layoutKey && styles.locked]}
+      {...viewProps}
+    />
   );
 }
 

@@ -36,7 +36,12 @@ function EditSetForm({ set, exercise, address, onClose }) {
     <>
       <SetFields fields={fields} />
       <Button label={t('common.action.save')} onPress={handleSave} />
-      <Button variant="dangerLink" icon="arrow-undo" label={t('session.set.undo')} onPress={handleUndo} />
+      <Button
+        variant="dangerLink"
+        icon="arrow-undo"
+        label={t('session.set.undo')}
+        onPress={handleUndo}
+      />
     </>
   );
 }

@@ -42,7 +42,8 @@ export function ExerciseCard({ session, sessionExercise, editorProps }) {
   );
 
   const isOpen = isTrainable(sessionExercise);
-  const [unreviewedZone] = status === 'planned' && isOpen ? getUnreviewedZones(exercise, checkIn.pains) : [];
+  const [unreviewedZone] =
+    status === 'planned' && isOpen ? getUnreviewedZones(exercise, checkIn.pains) : [];
   const canLog = isOpen && !unreviewedZone;
   const hasJumpBanner = canLog && isJumpPending(sessionExercise);
   const canLeave = status !== 'skipped' && getPendingRows(sessionExercise).length > 0;
@@ -59,13 +60,27 @@ export function ExerciseCard({ session, sessionExercise, editorProps }) {
       />
       {Boolean(unreviewedZone) && <ZoneQuestion exercise={exercise} zone={unreviewedZone} />}
       {status === 'setAside' && <SetAsideNotice {...cardProps} />}
-      {status === 'skipped' && <SkippedNotice session={session} sessionExercise={sessionExercise} />}
+      {status === 'skipped' && (
+        <SkippedNotice session={session} sessionExercise={sessionExercise} />
+      )}
       {hasJumpBanner && <JumpBanner {...cardProps} />}
       <SetList {...cardProps} canLog={canLog} editorProps={editorProps} />
       {canLeave && (
         <FieldRow>
-          <Button variant="secondary" isCompact icon="play-skip-forward-outline" label={t('session.card.skip')} onPress={() => setOpenSheet('skip')} />
-          <Button variant="secondary" isCompact icon="swap-horizontal" label={t('session.card.swap')} onPress={() => setOpenSheet('swap')} />
+          <Button
+            variant="secondary"
+            isCompact
+            icon="play-skip-forward-outline"
+            label={t('session.card.skip')}
+            onPress={() => setOpenSheet('skip')}
+          />
+          <Button
+            variant="secondary"
+            isCompact
+            icon="swap-horizontal"
+            label={t('session.card.swap')}
+            onPress={() => setOpenSheet('swap')}
+          />
         </FieldRow>
       )}
 
@@ -74,7 +89,12 @@ export function ExerciseCard({ session, sessionExercise, editorProps }) {
       )}
       {openSheet === 'note' && <NoteSheet exercise={exercise} onClose={closeSheet} />}
       {(openSheet === 'skip' || openSheet === 'swap') && (
-        <SwapSheet {...cardProps} session={session} isSkipping={openSheet === 'skip'} onClose={closeSheet} />
+        <SwapSheet
+          {...cardProps}
+          session={session}
+          isSkipping={openSheet === 'skip'}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'reason' && (
         <ReasonSheet

@@ -34,10 +34,19 @@ export function JumpBanner({ sessionExercise, exercise }) {
         </AppText>
       </View>
       <AppText variant="detail" color="textSubtle">
-        {t(`session.jump.message${suffix}`, { repMin, repMax, weight: formatLoad(weight, exercise, unit) })}
+        {t(`session.jump.message${suffix}`, {
+          repMin,
+          repMax,
+          weight: formatLoad(weight, exercise, unit),
+        })}
       </AppText>
       <ButtonRow style={styles.buttons}>
-        <Button variant="success" isCompact label={t('common.action.confirm')} onPress={() => handleAnswer(true)} />
+        <Button
+          variant="success"
+          isCompact
+          label={t('common.action.confirm')}
+          onPress={() => handleAnswer(true)}
+        />
         <Button
           variant="surface"
           isCompact

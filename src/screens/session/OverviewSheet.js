@@ -37,7 +37,11 @@ export function OverviewSheet({ session, onDiscard, onClose }) {
   const navigation = useNavigation();
 
   return (
-    <BottomSheet title={t('session.overview.title')} subtitle={t('session.overview.subtitle')} onClose={onClose}>
+    <BottomSheet
+      title={t('session.overview.title')}
+      subtitle={t('session.overview.subtitle')}
+      onClose={onClose}
+    >
       <DividedList>
         {session.exercises.map((sessionExercise) => (
           <OverviewRow
@@ -50,9 +54,16 @@ export function OverviewSheet({ session, onDiscard, onClose }) {
         <ListRow
           icon="add-circle-outline"
           title={t('session.overview.add')}
-          onPress={closeBefore(onClose, () => navigation.navigate('ExercisePicker', { target: { type: 'session' } }))}
+          onPress={closeBefore(onClose, () =>
+            navigation.navigate('ExercisePicker', { target: { type: 'session' } }),
+          )}
         />
-        <ListRow isDestructive icon="trash-outline" title={t('session.discard.action')} onPress={closeBefore(onClose, onDiscard)} />
+        <ListRow
+          isDestructive
+          icon="trash-outline"
+          title={t('session.discard.action')}
+          onPress={closeBefore(onClose, onDiscard)}
+        />
       </DividedList>
     </BottomSheet>
   );

@@ -21,7 +21,9 @@ export function PlateLine({ row: { weight, unit } }) {
   return (
     <View style={styles.line}>
       <AppText variant="detail" color="textSubtle">
-        {t(`session.plates.${getLeadKey(weight, barWeight, plates)}`, { weight: formatWeight(weight, unit) })}
+        {t(`session.plates.${getLeadKey(weight, barWeight, plates)}`, {
+          weight: formatWeight(weight, unit),
+        })}
       </AppText>
       {plates?.map((plate, index) => (
         <AppText key={index} variant="captionStrong" style={styles.plate}>

@@ -17,7 +17,11 @@ export function RestStatus({ remainingSeconds, progress, isOver, onPress }) {
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 
   return (
-    <AppPressable label={t('session.rest.open', { status })} style={styles.status} onPress={onPress}>
+    <AppPressable
+      label={t('session.rest.open', { status })}
+      style={styles.status}
+      onPress={onPress}
+    >
       <ProgressRing
         label={status}
         progress={isOver ? 1 : progress}
@@ -26,7 +30,11 @@ export function RestStatus({ remainingSeconds, progress, isOver, onPress }) {
         size={46}
         strokeWidth={4}
       >
-        <Icon name={isOver ? 'barbell' : 'timer-outline'} color={isOver ? 'green' : 'actionText'} size={20} />
+        <Icon
+          name={isOver ? 'barbell' : 'timer-outline'}
+          color={isOver ? 'green' : 'actionText'}
+          size={20}
+        />
       </ProgressRing>
       <View style={styles.texts}>
         {isOver ? (

@@ -38,7 +38,12 @@ export function SessionHeader({ session, onOpenOverview, onFinish }) {
           <ElapsedLine startedAt={session.startedAt} position={position} />
         </View>
         <IconButton icon="list" label={t('session.overview.title')} onPress={onOpenOverview} />
-        <Button variant="secondary" isCompact label={t('session.finish.action')} onPress={onFinish} />
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('session.finish.action')}
+          onPress={onFinish}
+        />
       </View>
       <View style={styles.segments}>
         {session.exercises.map(({ id, exerciseId, rows, sets }) => (

@@ -21,7 +21,10 @@ export function SetAsideNotice({ sessionExercise, exercise, plan }) {
         title={t('session.setAside.title')}
         message={t('session.setAside.message', { zones })}
         actions={[
-          { label: t('session.setAside.trainLight'), onPress: () => trainLight(store, sessionExercise.id) },
+          {
+            label: t('session.setAside.trainLight'),
+            onPress: () => trainLight(store, sessionExercise.id),
+          },
         ]}
       />
       {Boolean(plan.trainLightRows) && (

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
 import { confirmSet } from '../../store/setActions';
 import { useAppStore } from '../../store/StoreContext';
-import { findSet, getPendingRows, getSetNumber, isJumpPending } from '../../training/session/progress';
+import {
+  findSet,
+  getPendingRows,
+  getSetNumber,
+  isJumpPending,
+} from '../../training/session/progress';
 import { EditSetSheet } from './EditSetSheet';
 import { PlateLine } from './PlateLine';
 import { SetEditor } from './SetEditor';
@@ -29,7 +34,8 @@ export function SetList({ sessionExercise, exercise, plan, canLog, editorProps }
   function describeLastSet(row) {
     const last = plan.lastRows[row.targetIndex];
     if (!last) return null;
-    const set = last.weight > 0 ? `${formatNumber(last.weight)} × ${last.reps}` : formatSet(last, exercise);
+    const set =
+      last.weight > 0 ? `${formatNumber(last.weight)} × ${last.reps}` : formatSet(last, exercise);
     return t('session.set.last', { set });
   }
 
@@ -40,7 +46,15 @@ export function SetList({ sessionExercise, exercise, plan, canLog, editorProps }
     if (row === currentRow) {
       // The editor holds typed text, so it starts afresh when the plan rewrites its row.
       const key = JSON.stringify([row.id, row.unit, targets]);
-      return <SetEditor key={key} {...rowProps} row={row} address={getAddress(row)} viewProps={editorProps} />;
+      return (
+        <SetEditor
+          key={key}
+          {...rowProps}
+          row={row}
+          address={getAddress(row)}
+          viewProps={editorProps}
+        />
+      );
     }
     return (
       <SetRow

@@ -17,7 +17,10 @@ export function SetRow({ set, exercise, name, mark, lastText, isConfirmed, onPre
 
   return (
     <AppPressable
-      label={t(isConfirmed ? 'session.set.editRow' : 'session.set.confirmRow', { name, set: setText })}
+      label={t(isConfirmed ? 'session.set.editRow' : 'session.set.confirmRow', {
+        name,
+        set: setText,
+      })}
       isDisabled={set.weight === null}
       style={[styles.row, isConfirmed && styles.confirmedRow]}
       onPress={onPress}

@@ -19,7 +19,12 @@ export function SkippedNotice({ session, sessionExercise }) {
           ? t('session.skipped.swappedTitle', { name: substitute.name })
           : t('session.skipped.title')
       }
-      actions={[{ label: t('session.skipped.resume'), onPress: () => resumeExercise(store, sessionExercise.id) }]}
+      actions={[
+        {
+          label: t('session.skipped.resume'),
+          onPress: () => resumeExercise(store, sessionExercise.id),
+        },
+      ]}
     />
   );
 }

@@ -39,10 +39,15 @@ export function SwapSheet({ session, sessionExercise, exercise, isSkipping, onCl
   return (
     <BottomSheet
       title={t(isSkipping ? 'session.swap.skipTitle' : 'session.swap.title', { name })}
-      subtitle={options.length > 0 && t('session.swap.subtitle', { muscle: t(`common.muscle.${muscle}`) })}
+      subtitle={
+        options.length > 0 && t('session.swap.subtitle', { muscle: t(`common.muscle.${muscle}`) })
+      }
       footer={
         isSkipping && (
-          <Button label={t('session.swap.confirmSkip')} onPress={closeBefore(onClose, () => skipExercise(store, sessionExerciseId))} />
+          <Button
+            label={t('session.swap.confirmSkip')}
+            onPress={closeBefore(onClose, () => skipExercise(store, sessionExerciseId))}
+          />
         )
       }
       onClose={onClose}
@@ -55,7 +60,9 @@ export function SwapSheet({ session, sessionExercise, exercise, isSkipping, onCl
             title={option.exercise.name}
             subtitle={describeUse(option)}
             value={formatPlan(option.rows, option.exercise)}
-            onPress={closeBefore(onClose, () => swapExercise(store, sessionExerciseId, option.exercise.id))}
+            onPress={closeBefore(onClose, () =>
+              swapExercise(store, sessionExerciseId, option.exercise.id),
+            )}
           />
         ))}
         <ListRow

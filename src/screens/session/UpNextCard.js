@@ -47,7 +47,12 @@ export function UpNextCard({ session, current }) {
 
 function createStyles({ spacing }) {
   return {
-    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingVertical: spacing.md,
+    },
     titles: { flex: 1 },
     numbers: { maxWidth: '45%' },
   };

@@ -8,7 +8,8 @@ import { useAppStore } from '../../store/StoreContext';
 export function ZoneQuestion({ exercise, zone }) {
   const { t } = useTranslation();
   const store = useAppStore();
-  const answer = (isLoaded) => answerZoneQuestion(store, { exerciseId: exercise.id, zone, isLoaded });
+  const answer = (isLoaded) =>
+    answerZoneQuestion(store, { exerciseId: exercise.id, zone, isLoaded });
 
   return (
     <Banner

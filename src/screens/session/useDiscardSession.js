@@ -15,7 +15,8 @@ export function useDiscardSession(session) {
     const count = getLoggedSetCount(session);
     const isConfirmed = await confirm({
       title: t('session.discard.title'),
-      message: count > 0 ? t('session.discard.message', { count }) : t('session.discard.emptyMessage'),
+      message:
+        count > 0 ? t('session.discard.message', { count }) : t('session.discard.emptyMessage'),
       confirmLabel: t('common.action.discard'),
       cancelLabel: t('session.finish.keepTraining'),
       isDestructive: true,
