@@ -19,6 +19,7 @@ export function SetFields({ fields }) {
         size="large"
         label={t('common.field.weight')}
         caption={t(`session.loadCaption.${getLoadKind(exercise)}`, { unit })}
+        placeholder={t('session.emptyWeight')}
         {...weightField.stepperProps}
       />
       <Stepper

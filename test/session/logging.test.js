@@ -52,7 +52,7 @@ test('confirming with the keypad open takes one tap and accepts a decimal comma'
 
 test.each([
   ['6,5,5', 'That is not a number'],
-  ['1001', 'Use 0 to 1,000'],
+  ['1001', 'Use 0 to 1000'],
   ['', 'Enter a number'],
 ])('the weight %j is kept in its field with the message "%s"', async (text, message) => {
   await openSession({ data });

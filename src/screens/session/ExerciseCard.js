@@ -54,7 +54,9 @@ export function ExerciseCard({ session, sessionExercise, editorProps }) {
       <CardHeader {...cardProps} onOpenMenu={() => setOpenSheet('menu')} />
       <CardNotes
         {...cardProps}
-        isReasonVisible={!hasJumpBanner && status !== 'setAside' && status !== 'skipped'}
+        isReasonVisible={
+          !hasJumpBanner && !unreviewedZone && status !== 'setAside' && status !== 'skipped'
+        }
         onOpenReason={() => setOpenSheet('reason')}
         onOpenNote={() => setOpenSheet('note')}
       />

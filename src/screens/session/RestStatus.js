@@ -8,10 +8,12 @@ import { ProgressRing } from '../../components/ProgressRing';
 import { useFormat } from '../../i18n/useFormat';
 import { useStyles } from '../../theme/ThemeContext';
 import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
+import { useCompactLayout } from './useCompactLayout';
 
 export function RestStatus({ remainingSeconds, progress, isOver, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const { isNarrow } = useCompactLayout();
   const time = useFormat().formatTimer(remainingSeconds);
   const status = isOver ? t('session.rest.over') : `${t('session.rest.title')} ${time}`;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
@@ -22,20 +24,22 @@ export function RestStatus({ remainingSeconds, progress, isOver, onPress }) {
       style={styles.status}
       onPress={onPress}
     >
-      <ProgressRing
-        label={status}
-        progress={isOver ? 1 : progress}
-        initialProgress={progress}
-        tone={isOver ? 'green' : 'action'}
-        size={46}
-        strokeWidth={4}
-      >
-        <Icon
-          name={isOver ? 'barbell' : 'timer-outline'}
-          color={isOver ? 'green' : 'actionText'}
-          size={20}
-        />
-      </ProgressRing>
+      {!isNarrow && (
+        <ProgressRing
+          label={status}
+          progress={isOver ? 1 : progress}
+          initialProgress={progress}
+          tone={isOver ? 'green' : 'action'}
+          size={46}
+          strokeWidth={4}
+        >
+          <Icon
+            name={isOver ? 'barbell' : 'timer-outline'}
+            color={isOver ? 'green' : 'actionText'}
+            size={20}
+          />
+        </ProgressRing>
+      )}
       <View style={styles.texts}>
         {isOver ? (
           <AppText variant="rowTitle" color="green" {...textProps} numberOfLines={2}>
@@ -59,7 +63,7 @@ export function RestStatus({ remainingSeconds, progress, isOver, onPress }) {
 function createStyles({ spacing }) {
   return {
     status: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 50 },
-    texts: { flex: 1 },
+    texts: { flex: 1, paddingLeft: 2 },
     time: { marginTop: -2 },
   };
 }

@@ -5,13 +5,14 @@ import { NotificationBanner } from '../../components/NotificationBanner';
 import { useScrollProps } from '../../components/useScrollProps';
 import { useStyles } from '../../theme/ThemeContext';
 import { getCurrentExercise, getLoggedSetCount } from '../../training/session/progress';
+import { AllDoneCard } from './AllDoneCard';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ExerciseCard } from './ExerciseCard';
 import { LastSetCard } from './LastSetCard';
 import { UpNextCard } from './UpNextCard';
 import { useEditorScroll } from './useEditorScroll';
 
-export function SessionBody({ session }) {
+export function SessionBody({ session, isComplete }) {
   const styles = useStyles(createStyles);
   const pageProps = useScrollProps();
   const [isBannerDismissed, setIsBannerDismissed] = useState(false);
@@ -34,6 +35,7 @@ export function SessionBody({ session }) {
           editorProps={editorProps}
         />
         <UpNextCard session={session} current={current} />
+        {isComplete && <AllDoneCard setCount={setCount} />}
       </DoubleTapGuard>
     </ScrollView>
   );

@@ -14,14 +14,20 @@ import { selectReadiness } from '../../store/todaySelectors';
 import { useStyles } from '../../theme/ThemeContext';
 import { getCurrentExercise } from '../../training/session/progress';
 import { SECOND_MS } from '../../utils/time';
+import { useCompactLayout } from './useCompactLayout';
 
 export function SessionHeader({ session, onOpenOverview, onFinish }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { light } = useSelector(selectReadiness);
   const exercisesById = useSelector(selectExercisesById);
+  const { isNarrow, isShort } = useCompactLayout();
+  const current = getCurrentExercise(session);
+  // In a short window the card's own title scrolls out of view above the current set.
+  const title = isShort ? exercisesById.get(current.exerciseId).name : session.dayName;
+  const finishProps = { label: t('session.finish.action'), onPress: onFinish };
   const position = t('session.position', {
-    number: getCurrentExercise(session).order + 1,
+    number: current.order + 1,
     total: session.exercises.length,
   });
 
@@ -30,20 +36,19 @@ export function SessionHeader({ session, onOpenOverview, onFinish }) {
       <View style={styles.row}>
         <View style={styles.titles}>
           <View style={styles.row}>
-            <AppText variant="heading" role="heading" numberOfLines={1} style={styles.dayName}>
-              {session.dayName}
+            <AppText variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+              {title}
             </AppText>
-            <LightPill light={light} />
+            {!isNarrow && <LightPill light={light} />}
           </View>
           <ElapsedLine startedAt={session.startedAt} position={position} />
         </View>
         <IconButton icon="list" label={t('session.overview.title')} onPress={onOpenOverview} />
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('session.finish.action')}
-          onPress={onFinish}
-        />
+        {isNarrow ? (
+          <IconButton icon="flag" {...finishProps} />
+        ) : (
+          <Button variant="secondary" isCompact {...finishProps} />
+        )}
       </View>
       <View style={styles.segments}>
         {session.exercises.map(({ id, exerciseId, rows, sets }) => (
@@ -75,7 +80,7 @@ function createStyles({ spacing }) {
   return {
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     titles: { flex: 1 },
-    dayName: { flexShrink: 1 },
+    title: { flexShrink: 1 },
     segments: { flexDirection: 'row', gap: spacing.xs },
     segment: { flex: 1 },
   };

@@ -57,7 +57,7 @@ function ActiveSession({ session }) {
         )
       }
     >
-      <SessionBody session={session} />
+      <SessionBody session={session} isComplete={isComplete} />
       {openSheet === 'overview' && (
         <OverviewSheet session={session} onDiscard={discardSession} onClose={closeSheet} />
       )}

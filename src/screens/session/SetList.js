@@ -34,8 +34,11 @@ export function SetList({ sessionExercise, exercise, plan, canLog, editorProps }
   function describeLastSet(row) {
     const last = plan.lastRows[row.targetIndex];
     if (!last) return null;
+    const sign = exercise.equipment === 'bodyweight' && !exercise.isAssisted ? '+' : '';
     const set =
-      last.weight > 0 ? `${formatNumber(last.weight)} × ${last.reps}` : formatSet(last, exercise);
+      last.weight > 0
+        ? `${sign}${formatNumber(last.weight)} × ${last.reps}`
+        : formatSet(last, exercise);
     return t('session.set.last', { set });
   }
 

@@ -11,16 +11,15 @@ export function useDiscardSession(session) {
   const store = useAppStore();
   const confirm = useConfirm();
 
-  return async function discardSession() {
+  return function discardSession() {
     const count = getLoggedSetCount(session);
-    const isConfirmed = await confirm({
+    confirm({
       title: t('session.discard.title'),
       message:
         count > 0 ? t('session.discard.message', { count }) : t('session.discard.emptyMessage'),
       confirmLabel: t('common.action.discard'),
       cancelLabel: t('session.finish.keepTraining'),
       isDestructive: true,
-    });
-    if (isConfirmed) deleteSession(store, session.id);
+    }).then((isConfirmed) => isConfirmed && deleteSession(store, session.id));
   };
 }
