@@ -1,6 +1,7 @@
 import { CATALOG } from '../constants/catalog';
 import { findCatalogEntry } from '../importExport/exercises/findCatalogEntry';
 import { parseExerciseName } from '../importExport/exercises/parseExerciseName';
+import { listCatalogOptions, listExerciseOptions } from '../training/exerciseOptions';
 import { getNameKey } from '../utils/text';
 import { createSelector } from './createSelector';
 import { selectExercises } from './selectors';
@@ -41,4 +42,15 @@ export const selectCatalogMatches = createSelector([selectExercises], matchCatal
 /** The exercises that are not archived. */
 export const selectLibraryExercises = createSelector([selectExercises], (exercises) =>
   exercises.filter((exercise) => !exercise.archived),
+);
+
+/** The lifter's exercises as list options, archived ones included. */
+export const selectExerciseOptions = createSelector(
+  [selectExercises, selectCatalogMatches],
+  listExerciseOptions,
+);
+
+export const selectCatalogOptions = createSelector(
+  [selectCatalogMatches, (state) => state.settings.language],
+  listCatalogOptions,
 );

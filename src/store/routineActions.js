@@ -1,8 +1,8 @@
-import { CATALOG } from '../constants/catalog';
 import { DEFAULT_ITEM } from '../constants/records';
 import { createUniqueNamer } from '../importExport/names';
+import { getCatalogEntry } from '../training/exerciseOptions';
 import { insertAt, isChangedBy, mapDayItems, mapItems, moveById } from '../training/routineEdits';
-import { assignOrder, updateById } from '../utils/collections';
+import { assignOrder, indexById, updateById } from '../utils/collections';
 import { createId } from '../utils/createId';
 import { addCatalogExercise } from './exerciseActions';
 import { selectExercisesById, selectSessionsByExerciseId } from './selectors';
@@ -61,10 +61,10 @@ export function addStarterRoutine(store, starterRoutine) {
   const lng = store.getState().settings.language;
   const days = starterRoutine.days.map((day) => ({
     name: store.i18n.t(`routine.starterDays.${day.key}`, { lng }),
-    items: day.items.map(({ catalogKey, ...item }) => {
-      const entry = CATALOG.find(({ key }) => key === catalogKey);
-      return { ...item, exerciseId: addCatalogExercise(store, entry) };
-    }),
+    items: day.items.map(({ catalogKey, ...item }) => ({
+      ...item,
+      exerciseId: addCatalogExercise(store, getCatalogEntry(catalogKey)),
+    })),
   }));
   return addDays(store, days);
 }
@@ -118,6 +118,17 @@ export function updateItem(store, { dayId, itemId }, changes) {
 export function updateAllItems(store, changes) {
   updateDays(store, (days) =>
     mapItems(days, (item) => (isChangedBy(item, changes) ? { ...item, ...changes } : item)),
+  );
+}
+
+/** Undoes `updateAllItems`: each item gets the sets and rest of its version in `previousItems`. */
+export function restoreSetsAndRest(store, previousItems) {
+  const previousById = indexById(previousItems);
+  updateDays(store, (days) =>
+    mapItems(days, (item) => {
+      const previous = previousById.get(item.id);
+      return previous ? { ...item, sets: previous.sets, restSec: previous.restSec } : item;
+    }),
   );
 }
 

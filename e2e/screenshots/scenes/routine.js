@@ -1,0 +1,107 @@
+import { createDemoRoutine } from '../../../dev/demoRoutine';
+import { getButton, getTextbox, openRoutineTab } from '../../support/routineSteps';
+
+const demoHistory = { monthCount: 1 };
+
+function buildRoutineData({ now, language }) {
+  return createDemoRoutine({ language, createdAt: new Date(now).toISOString() });
+}
+
+function buildLongNameData(options) {
+  const { exercises, routineDays } = buildRoutineData(options);
+  const name = 'Single-arm incline dumbbell press with a three-second pause';
+  return {
+    exercises: [{ ...exercises[0], name }, ...exercises.slice(1)],
+    routineDays: [
+      {
+        ...routineDays[0],
+        name: 'Heavy upper body with extra shoulders and arms',
+        items: routineDays[0].items.slice(0, 2),
+      },
+      { ...routineDays[1], items: [] },
+    ],
+  };
+}
+
+async function openDayMenu({ page, t }) {
+  await openRoutineTab({ page, t });
+  await getButton(page, t('routine.day.options', { name: '' }))
+    .first()
+    .tap();
+}
+
+async function openItemEditor({ page, t }) {
+  await openRoutineTab({ page, t });
+  await page
+    .getByRole('button', { name: /3 × 8–12/ })
+    .first()
+    .tap();
+}
+
+async function openCreateRoutine({ page, t }) {
+  await openRoutineTab({ page, t });
+  await getButton(page, t('routine.create.title')).last().tap();
+}
+
+export const scenes = [
+  { name: 'empty', data: {}, runSteps: openRoutineTab },
+  { name: 'create', data: {}, runSteps: openCreateRoutine },
+  {
+    name: 'first-day',
+    data: {},
+    async runSteps({ page, t }) {
+      await openCreateRoutine({ page, t });
+      await getButton(page, t('routine.create.blank')).tap();
+    },
+  },
+  { name: 'days', data: buildRoutineData, runSteps: openRoutineTab },
+  { name: 'long-names', data: buildLongNameData, runSteps: openRoutineTab },
+  { name: 'day-menu', data: buildRoutineData, runSteps: openDayMenu },
+  {
+    name: 'day-order',
+    data: buildRoutineData,
+    async runSteps({ page, t }) {
+      await openDayMenu({ page, t });
+      await getButton(page, t('routine.day.reorder')).tap();
+    },
+  },
+  {
+    name: 'day-name-error',
+    data: buildRoutineData,
+    async runSteps({ page, t }) {
+      await openDayMenu({ page, t });
+      await getButton(page, t('common.action.rename')).tap();
+      await getTextbox(page, t('common.field.name')).fill(t('routine.starterDays.lowerA'));
+      await getButton(page, t('common.action.save')).tap();
+    },
+  },
+  {
+    name: 'day-deleted',
+    demoHistory,
+    async runSteps({ page, t }) {
+      await openDayMenu({ page, t });
+      await getButton(page, t('routine.day.delete')).tap();
+    },
+  },
+  {
+    name: 'bulk-edit',
+    data: buildRoutineData,
+    async runSteps({ page, t }) {
+      await openRoutineTab({ page, t });
+      await getButton(page, t('routine.bulk.open')).tap();
+      await getTextbox(page, t('common.field.rest')).fill('120');
+    },
+  },
+  { name: 'item', data: buildRoutineData, runSteps: openItemEditor },
+  {
+    name: 'item-errors',
+    data: buildRoutineData,
+    async runSteps({ page, t }) {
+      await openItemEditor({ page, t });
+      await getTextbox(page, t('common.field.sets')).fill('6,5,5');
+      await getTextbox(page, t('routine.item.repMax')).fill('6');
+      await getTextbox(page, t('routine.item.startWeight')).fill('1001');
+      await getButton(page, t('common.action.save')).tap();
+    },
+  },
+];

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppPressable } from '../../components/AppPressable';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Pill } from '../../components/Pill';
+import { selectExercisesById } from '../../store/selectors';
+import { useSelector } from '../../store/StoreContext';
+import { useStyles } from '../../theme/ThemeContext';
+import { summarizeNames } from './summarizeNames';
+
+export function DayHeader({ day, isNext, isExpanded, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const exercisesById = useSelector(selectExercisesById);
+  const names = day.items.map((item) => exercisesById.get(item.exerciseId).name);
+  const isEmpty = names.length === 0;
+  const summary = isEmpty ? t('routine.day.empty') : summarizeNames(t, names);
+  const upNextText = t('routine.day.upNext');
+
+  return (
+    <AppPressable
+      label={[day.name, isNext && upNextText, summary].filter(Boolean).join(', ')}
+      aria-expanded={isExpanded}
+      style={styles.header}
+      onPress={onPress}
+    >
+      <View style={styles.titles}>
+        <View style={styles.titleRow}>
+          <AppText variant="heading" style={styles.name}>
+            {day.name}
+          </AppText>
+          {isNext && <Pill label={upNextText} tone="action" />}
+        </View>
+        {(!isExpanded || isEmpty) && (
+          <AppText variant="detail" color="textSubtle" numberOfLines={2}>
+            {summary}
+          </AppText>
+        )}
+      </View>
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSubtle" />
+    </AppPressable>
+  );
+}
+
+function createStyles({ spacing }) {
+  return {
+    header: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      padding: spacing.md,
+      paddingLeft: spacing.lg,
+    },
+    titles: { flex: 1 },
+    titleRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+      rowGap: 2,
+    },
+    name: { maxWidth: '100%' },
+  };
+}

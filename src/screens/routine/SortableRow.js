@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
+import { useStyles } from '../../theme/ThemeContext';
+
+/** A row of a SortableList. Screen readers skip the handle and use Move up and Move down. */
+export function SortableRow({ id, children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.container}>
+      <Divider style={styles.divider} />
+      <View style={styles.row}>
+        <View style={styles.content}>{children}</View>
+        <Sortable.Handle style={styles.handle}>
+          <View testID={`drag-handle-${id}`}>
+            <Icon name="reorder-two-outline" color="textSubtle" size={24} />
+          </View>
+        </Sortable.Handle>
+      </View>
+    </View>
+  );
+}
+
+function createStyles({ colors, spacing }) {
+  return {
+    container: { backgroundColor: colors.surface },
+    divider: { marginHorizontal: spacing.lg },
+    row: { flexDirection: 'row', paddingLeft: spacing.lg },
+    content: { flex: 1 },
+    handle: {
+      width: 52,
+      flexGrow: 1,
+      maxWidth: 52,
+      minHeight: 52,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  };
+}
