@@ -2,6 +2,8 @@
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '../../src/navigation/navigationRef';
+
 const RATING_TITLES = ['Sleep', 'Energy', 'Muscles', 'Mood'];
 
 export function pressButton(name) {
@@ -30,4 +32,12 @@ export async function submitCheckIn(ratings) {
 export async function markPain(zoneName, kindName) {
   await fireEvent.press(screen.getByRole('checkbox', { name: zoneName }));
   await fireEvent.press(screen.getByRole('radio', { name: `${zoneName}: ${kindName}` }));
+}
+
+export function pressTab(name) {
+  return fireEvent.press(screen.getByRole('tab', { name }));
+}
+
+export function getRouteName() {
+  return navigationRef.getCurrentRoute().name;
 }

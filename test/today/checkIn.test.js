@@ -1,0 +1,153 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { buildCheckIn, buildData } from '../support/builders';
+import { buildTwoExerciseData } from '../support/sessionDriver';
+import { renderApp } from '../support/renderApp';
+import { getFace, getRouteName, markPain, pressButton, pressFaces } from './todayDriver';
+
+const SHARP_BACK = { zone: 'lowerBack', kind: 'sharp' };
+
+async function openCheckIn() {
+  await renderApp({ data: buildTwoExerciseData() });
+  await pressButton('Check in');
+}
+
+async function openPainStep() {
+  await openCheckIn();
+  await pressFaces([4, 4, 4, 4]);
+  await pressButton('Something hurts');
+}
+
+function renderCheckedIn(options) {
+  return renderApp({ data: buildTwoExerciseData({ checkIns: [buildCheckIn(options)] }) });
+}
+
+test('takes six taps from Today to the light', async () => {
+  await renderApp({ data: buildData() });
+
+  await pressButton('Check in');
+  await pressFaces([3, 4, 3, 3]);
+  await pressButton('No pain, done');
+
+  expect(screen.getByText('Yellow: follow the plan')).toBeOnTheScreen();
+});
+
+test('cannot be saved with three of the four ratings', async () => {
+  await openCheckIn();
+
+  await pressFaces([4, 4, 4]);
+
+  expect(screen.getByRole('button', { name: 'No pain, done' })).toBeDisabled();
+});
+
+test('names the chosen face with a word', async () => {
+  await openCheckIn();
+
+  await fireEvent.press(getFace('Muscles', 3));
+
+  expect(screen.getByText('A bit sore')).toBeOnTheScreen();
+});
+
+test('a skipped check-in is yellow and shows no score or rating', async () => {
+  await openCheckIn();
+
+  await pressButton('Skip');
+
+  expect(screen.getByText('Yellow: follow the plan')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/Readiness score|Sleep: /)).not.toBeOnTheScreen();
+});
+
+test('a redo starts from the saved ratings', async () => {
+  await renderCheckedIn({ rating: 2 });
+
+  await pressButton('Redo check-in');
+
+  expect(getFace('Energy', 2)).toBeChecked();
+});
+
+test('a check-in after a skipped one starts without ratings', async () => {
+  await renderCheckedIn({ rating: 3, skipped: true });
+
+  await pressButton('Check in');
+
+  expect(screen.queryByRole('radio', { checked: true })).not.toBeOnTheScreen();
+});
+
+test('a redo starts from the saved pains', async () => {
+  await renderCheckedIn({ pains: [SHARP_BACK] });
+
+  await pressButton('Redo check-in');
+  await pressButton('It still hurts');
+
+  expect(screen.getByRole('radio', { name: 'Lower back: Sharp / joint' })).toBeChecked();
+});
+
+test('a redo can clear the pain', async () => {
+  await renderCheckedIn({ pains: [SHARP_BACK] });
+
+  await pressButton('Redo check-in');
+  await pressButton('Pain is gone');
+
+  expect(screen.getByText('Green: push harder')).toBeOnTheScreen();
+});
+
+test('a marker of the body map selects the chip of its zone', async () => {
+  await openPainStep();
+
+  await pressButton('Body map: Upper back');
+
+  expect(screen.getByRole('checkbox', { name: 'Upper back' })).toBeChecked();
+});
+
+test('a second tap on a marker clears its zone', async () => {
+  await openPainStep();
+
+  await pressButton('Body map: Neck');
+  await pressButton('Body map: Neck');
+
+  expect(screen.getByRole('checkbox', { name: 'Neck' })).not.toBeChecked();
+});
+
+test('each zone keeps its own kind of pain', async () => {
+  await openPainStep();
+
+  await markPain('Lower back', 'Sharp / joint');
+  await markPain('Elbow', 'Dull');
+  await pressButton("See today's plan");
+
+  expect(screen.getByText('Lower back: this area is not trained today')).toBeOnTheScreen();
+  expect(screen.getByText('Elbow: dull pain, stop if it gets worse')).toBeOnTheScreen();
+});
+
+test('pain reported after the check-in keeps its score', async () => {
+  await renderCheckedIn({ rating: 5 });
+
+  await pressButton('Something hurts?');
+  await markPain('Knee', 'Sharp / joint');
+  await pressButton("Update today's plan");
+
+  expect(screen.getByLabelText('Readiness score: 20 of 20')).toBeOnTheScreen();
+  expect(screen.getByText('Sharp pain caps the light at yellow.')).toBeOnTheScreen();
+});
+
+test('pain reported during a session returns to the session', async () => {
+  await renderCheckedIn();
+  await pressButton('Start session');
+
+  await act(() => navigationRef.navigate('Pain'));
+  await markPain('Knee', 'Dull');
+  await pressButton("Update today's plan");
+
+  expect(getRouteName()).toBe('Session');
+});
+
+test('a check-in without a routine shows its light on Today', async () => {
+  await renderApp({ data: buildData({ routineDays: [] }) });
+
+  await act(() => navigationRef.navigate('CheckIn'));
+  await pressFaces([5, 5, 4, 4]);
+  await pressButton('No pain, done');
+
+  expect(screen.getByText('Green: push harder')).toBeOnTheScreen();
+});
