@@ -5,8 +5,11 @@ import { MAX_CONTROL_FONT_SCALE } from '../theme/typography';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
-/** Picks one of `options`, each `{ value, label, accessibilityLabel }`. `label` names the group. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+/**
+ * Picks one of `options`, each `{ value, label, accessibilityLabel }`. `label` names the group.
+ * Segments are equally wide, or with `isProportional` as wide as their labels need.
+ */
+export function SegmentedControl({ label, options, value, onChange, isProportional, style }) {
   const styles = useStyles(createStyles);
 
   return (
@@ -19,7 +22,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             role="radio"
             label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
-            style={styles.target}
+            style={[styles.target, isProportional ? styles.proportional : styles.equal]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
@@ -46,7 +49,9 @@ function createStyles({ colors, radius, spacing }) {
       borderRadius: radius.button,
       backgroundColor: colors.surfaceRaised,
     },
-    target: { flex: 1, minHeight: 46, padding: 3 },
+    target: { minHeight: 46, padding: 3 },
+    equal: { flex: 1 },
+    proportional: { flexGrow: 1, flexShrink: 1 },
     segment: {
       flexGrow: 1,
       justifyContent: 'center',
