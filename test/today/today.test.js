@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/utils/time';
 import { buildCheckIn, buildData, buildDay, buildItem, buildSession } from '../support/builders';
@@ -147,14 +147,14 @@ describe('with an abandoned session of 70 kg after a finished one of 60 kg', () 
   });
 
   test('cancelling its deletion keeps the offer', async () => {
-    await pressButton('Delete');
+    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
     await pressButton('Cancel');
 
     expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
   });
 
   test('confirming its deletion ends the offer', async () => {
-    await pressButton('Delete');
+    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
     await fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
 
     expect(screen.queryByText(OFFER_TITLE)).not.toBeOnTheScreen();

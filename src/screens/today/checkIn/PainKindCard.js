@@ -29,6 +29,7 @@ export function PainKindCard({ pain, onChangeKind }) {
           label={zoneName}
           options={options}
           value={pain.kind}
+          isProportional
           style={styles.control}
           onChange={onChangeKind}
         />

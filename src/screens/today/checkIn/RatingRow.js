@@ -52,7 +52,7 @@ export function RatingRow({ name, value, isCompact, onChange }) {
 function createStyles({ spacing }) {
   return {
     regular: { gap: spacing.md },
-    compact: { gap: 2, paddingVertical: spacing.sm },
+    compact: { gap: 2, paddingVertical: 6 },
     heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     title: { flex: 1 },
     faces: { flexDirection: 'row', justifyContent: 'space-between' },
