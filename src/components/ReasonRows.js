@@ -8,9 +8,10 @@ import { Icon } from './Icon';
 
 /** Returns the rows on offer: those of the jump or of Train light until the lifter answers. */
 function getTodayColumn({ plan, reason, rows }) {
-  if (reason.code === 'jump') return { titleKey: 'withJump', rows: plan.jumpRows ?? rows };
-  if (reason.code === 'setAside') return { titleKey: 'ifLight', rows: plan.trainLightRows ?? rows };
-  return { titleKey: 'today', rows };
+  if (reason.code === 'jump') return { captionKey: 'withJump', rows: plan.jumpRows ?? rows };
+  if (reason.code === 'setAside')
+    return { captionKey: 'ifLight', rows: plan.trainLightRows ?? rows };
+  return { captionKey: 'today', rows };
 }
 
 /** Last time's sets beside today's, for ReasonSheet. */
@@ -31,7 +32,7 @@ export function ReasonRows({ exercise, plan, reason, rows }) {
       <Icon name="arrow-forward" color="textSubtle" size={16} style={styles.arrow} />
       <RowColumn
         title={t('rules.sheet.today')}
-        caption={t(`rules.sheet.caption.${todayColumn.titleKey}`)}
+        caption={t(`rules.sheet.caption.${todayColumn.captionKey}`)}
         rows={todayColumn.rows}
         exercise={exercise}
         isHighlighted
@@ -73,7 +74,7 @@ function createStyles({ colors, radius, spacing }) {
       borderRadius: radius.button,
       borderWidth: 1,
       borderColor: colors.outline,
-      backgroundColor: colors.surface,
+      backgroundColor: colors.background,
     },
     highlighted: { borderColor: colors.action },
     arrow: { alignSelf: 'center' },

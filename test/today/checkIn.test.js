@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { buildCheckIn, buildData } from '../support/builders';
-import { buildTwoExerciseData } from '../support/sessionDriver';
+import { buildCheckIn, buildData, buildTwoExerciseData } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { getFace, getRouteName, markPain, pressButton, pressFaces } from './todayDriver';
 

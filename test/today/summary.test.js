@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { buildCheckIn, buildData, buildExercise, buildSession } from '../support/builders';
 import { renderApp } from '../support/renderApp';
+import { confirmSets, finishWithFeel, openSession, pressControl } from '../support/sessionScreen';
 import { getRouteName, pressButton, pressTab } from './todayDriver';
 
 /** Opens the summary of a session with `sets` today, after one with `lastSets` unless it is null. */
@@ -103,4 +104,25 @@ test('says so when its session no longer exists', async () => {
   await act(() => navigationRef.navigate('SessionSummary', { sessionId: 'deleted' }));
 
   expect(screen.getByText('This session was deleted')).toBeOnTheScreen();
+});
+
+describe('opened by finishing a session', () => {
+  beforeEach(async () => {
+    await openSession({ data: buildData({ sessions: [buildSession()] }) });
+    await confirmSets(1);
+    await finishWithFeel();
+    await screen.findByText('Session complete');
+  });
+
+  test('going back lands on Today', async () => {
+    await act(() => navigationRef.goBack());
+
+    expect(getRouteName()).toBe('Today');
+  });
+
+  test('the Today tab lands on Today', async () => {
+    await pressControl('Today', 'tab');
+
+    expect(getRouteName()).toBe('Today');
+  });
 });

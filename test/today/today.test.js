@@ -3,7 +3,8 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { DAY_MS } from '../../src/utils/time';
 import { buildCheckIn, buildData, buildDay, buildItem, buildSession } from '../support/builders';
 import { renderApp } from '../support/renderApp';
-import { getRouteName, pressButton, pressTab } from './todayDriver';
+import { confirmSets, openSession, pressControl } from '../support/sessionScreen';
+import { getRouteName, pressButton } from './todayDriver';
 
 const TODAY = '2027-01-11';
 const TWO_DAYS = [
@@ -84,15 +85,25 @@ describe('before the session', () => {
 
 describe('during a session', () => {
   beforeEach(async () => {
-    await renderToday({ routineDays: TWO_DAYS, checkIns: [buildCheckIn()] });
-    await pressButton('Start session');
-    await pressTab('Today');
-    await screen.findByText('Session in progress');
+    await openSession({
+      data: buildData({
+        routineDays: [buildDay({ items: [buildItem({ startWeight: 60 })] }), TWO_DAYS[1]],
+      }),
+    });
+    await pressControl('Today', 'tab');
   });
 
   test('shows its progress and no Change day', () => {
     expect(screen.getByText('0 of 3 sets')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Change day' })).not.toBeOnTheScreen();
+  });
+
+  test('counts a confirmed set in the session and in its exercise', async () => {
+    await pressControl('Resume session');
+    await confirmSets(1);
+    await pressControl('Today', 'tab');
+
+    expect(screen.getAllByText('1 of 3 sets')).toHaveLength(2);
   });
 
   test('Resume opens the session', async () => {

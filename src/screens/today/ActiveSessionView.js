@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { LightPill } from '../../components/LightPill';
 import { selectActiveSession } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectCurrentCheckIn } from '../../store/todaySelectors';
@@ -21,6 +22,7 @@ export function ActiveSessionView() {
   return (
     <TodayLayout
       title={dayName}
+      trailing={checkIn && <LightPill light={checkIn.light} isLong />}
       footer={
         <Button
           icon="play"

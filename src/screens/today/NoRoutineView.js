@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { selectFinishedSessions, selectRoutineDays } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectCurrentCheckIn } from '../../store/todaySelectors';
@@ -48,14 +50,34 @@ export function NoRoutineView() {
     </>
   );
 
+  const rulesButton = (
+    <IconButton
+      icon="information-circle-outline"
+      color="actionText"
+      label={t('rules.title')}
+      onPress={() => navigation.navigate('Rules')}
+    />
+  );
+  const prompt = {
+    title: t(`today.empty.${stateName}.title`),
+    message: t(`today.empty.${stateName}.message`, { count: sessionCount }),
+  };
+
   return (
-    <TodayLayout title={t('common.tab.today')} footer={footer}>
-      {checkIn && <ReadinessCard checkIn={checkIn} />}
-      <EmptyState
-        illustration="routine"
-        title={t(`today.empty.${stateName}.title`)}
-        message={t(`today.empty.${stateName}.message`, { count: sessionCount })}
-      />
+    <TodayLayout
+      title={t('common.tab.today')}
+      trailing={rulesButton}
+      footer={footer}
+      hasRulesLink={false}
+    >
+      {checkIn ? (
+        <>
+          <ReadinessCard checkIn={checkIn} />
+          <Banner icon="barbell" {...prompt} />
+        </>
+      ) : (
+        <EmptyState illustration="routine" {...prompt} />
+      )}
     </TodayLayout>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -11,10 +11,14 @@ import { RatingList } from './RatingList';
 import { ReadinessActions } from './ReadinessActions';
 import { ScoreRing } from './ScoreRing';
 
+/** Below this window width the headline is smaller, so that it takes fewer lines. */
+const FULL_SIZE_MIN_WIDTH = 360;
+
 /** The light of `checkIn`. `message` is an optional sentence on what it means for the plan. */
 export const ReadinessCard = memo(function ReadinessCard({ checkIn, message }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isFullSize = useWindowDimensions().width >= FULL_SIZE_MIN_WIDTH;
   const { light, skipped } = checkIn;
 
   return (
@@ -22,7 +26,7 @@ export const ReadinessCard = memo(function ReadinessCard({ checkIn, message }) {
       <View style={styles.summary}>
         <ScoreRing checkIn={checkIn} />
         <View style={styles.texts}>
-          <AppText variant="heading" role="heading" color={light}>
+          <AppText variant={isFullSize ? 'heading' : 'rowTitle'} role="heading" color={light}>
             {t(`today.headline.${light}`)}
           </AppText>
           {Boolean(message) && (

@@ -12,7 +12,7 @@ import { RecurringPainBanner } from './RecurringPainBanner';
 import { UnsavedSessionBanner } from './UnsavedSessionBanner';
 
 /** What every state of Today shares: the date, the notices and the link to the rules. */
-export function TodayLayout({ title, trailing, footer, children }) {
+export function TodayLayout({ title, trailing, footer, hasRulesLink = true, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -29,12 +29,14 @@ export function TodayLayout({ title, trailing, footer, children }) {
       <UnsavedSessionBanner />
       <RecurringPainBanner />
       {children}
-      <Button
-        variant="link"
-        icon="information-circle-outline"
-        label={t('rules.title')}
-        onPress={() => navigation.navigate('Rules')}
-      />
+      {hasRulesLink && (
+        <Button
+          variant="link"
+          icon="information-circle-outline"
+          label={t('rules.title')}
+          onPress={() => navigation.navigate('Rules')}
+        />
+      )}
     </Screen>
   );
 }

@@ -50,7 +50,8 @@ export function UnsavedSessionBanner() {
         message={t('today.unsaved.message', params)}
         actions={[
           {
-            label: t('today.unsaved.save'),
+            label: t('common.action.save'),
+            accessibilityLabel: t('today.unsaved.save'),
             variant: 'primary',
             onPress: () => setIsFeelVisible(true),
           },
