@@ -1,6 +1,10 @@
 import { fromDayNumber, getFirstDayNumber, MONTHS_PER_YEAR, toMonthNumber } from './calendar';
 
-const VALUE_STEPS = [1, 2, 2.5, 5, 10, 20, 25, 50, 100, 200, 250, 500, 1000];
+const LARGE_STEPS = [5, 10, 20, 25, 50, 100, 200, 250, 500, 1000];
+
+/** The distances between value ticks that suit each quantity. */
+export const TICK_STEPS = { weight: [2.5, ...LARGE_STEPS], reps: [1, 2, ...LARGE_STEPS] };
+
 const MAX_VALUE_INTERVAL_COUNT = 5;
 const DAY_STEPS = [1, 2, 3, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 6];
@@ -12,16 +16,15 @@ function listSteps(first, last, step) {
 }
 
 /**
- * Returns round values in ascending order, from below `min` (but not below 0) to `max` or above.
+ * Returns multiples of one of `steps`, ascending, from below `min` (but not below 0) to `max` or above.
  * A flat line gets one step on each side.
  */
-export function getValueTicks(min, max, { isInteger = false } = {}) {
+export function getValueTicks(min, max, steps) {
   const getBounds = (step) => ({
     first: Math.max(0, Math.ceil(min / step) - 1) * step,
     last: (min === max ? Math.floor(max / step) + 1 : Math.ceil(max / step)) * step,
   });
-  const step = VALUE_STEPS.find((candidate) => {
-    if (isInteger && !Number.isInteger(candidate)) return false;
+  const step = steps.find((candidate) => {
     const { first, last } = getBounds(candidate);
     return (last - first) / candidate <= MAX_VALUE_INTERVAL_COUNT;
   });

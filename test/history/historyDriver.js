@@ -1,18 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildData } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}
+
 export function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
+  return userEvent.press(getButton(name));
 }
 
 export function pressRadio(name) {
-  return fireEvent.press(screen.getByRole('radio', { name }));
+  return userEvent.press(screen.getByRole('radio', { name }));
 }
 
 export function pressTab(name) {
-  return fireEvent.press(screen.getByRole('tab', { name }));
+  return userEvent.press(screen.getByRole('tab', { name }));
 }
 
 /** Launches the app on `buildData(dataOptions)`, on 11 January 2027, and opens History. */

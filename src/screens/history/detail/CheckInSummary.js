@@ -15,7 +15,6 @@ export function CheckInSummary({ checkIn }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { light, score, pains, skipped } = checkIn;
-  const describeRating = (name) => `${t(`common.rating.${name}`)}\u00a0${checkIn[name]}`;
 
   return (
     <View style={styles.summary}>
@@ -37,11 +36,20 @@ export function CheckInSummary({ checkIn }) {
           <AppText variant="heading" color={light}>
             {t(`common.lightDay.${light}`)}
           </AppText>
-          <AppText variant="detail" color="textSubtle">
-            {skipped
-              ? t('history.detail.checkInSkipped')
-              : joinDetails(RATING_NAMES.map(describeRating))}
-          </AppText>
+          {skipped ? (
+            <AppText variant="detail" color="textSubtle">
+              {t('history.detail.checkInSkipped')}
+            </AppText>
+          ) : (
+            <View style={styles.ratings}>
+              {RATING_NAMES.map((name) => (
+                <AppText key={name} variant="detail" color="textSubtle">
+                  {t(`common.rating.${name}`)}{' '}
+                  <AppText variant="detailStrong">{checkIn[name]}</AppText>
+                </AppText>
+              ))}
+            </View>
+          )}
         </View>
       </View>
       {pains.length > 0 && (
@@ -50,7 +58,7 @@ export function CheckInSummary({ checkIn }) {
             <Pill
               key={zone}
               tone={kind === 'sharp' ? 'red' : 'yellow'}
-              icon="bandage"
+              icon={kind === 'sharp' ? 'bandage' : 'warning'}
               label={joinDetails([t(`common.zone.${zone}`), t(`common.painKind.${kind}`)])}
             />
           ))}
@@ -65,6 +73,7 @@ function createStyles({ spacing }) {
     summary: { gap: spacing.md, paddingVertical: spacing.lg },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     texts: { flex: 1 },
+    ratings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
     pains: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   };
 }

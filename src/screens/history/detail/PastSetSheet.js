@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../../components/BottomSheet';
-import { useConfirm } from '../../../components/useConfirm';
+import { useConfirmDiscard } from '../../../components/useConfirmDiscard';
 import { useUndoToast } from '../../../components/useUndoToast';
 import {
   addPastSet,
@@ -19,7 +19,7 @@ import { useSessionDeletion } from './useSessionDeletion';
 export function PastSetSheet({ session, sessionExercise, exercise, set, onClose }) {
   const { t } = useTranslation();
   const store = useAppStore();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const showUndoToast = useUndoToast();
   const requestSessionDeletion = useSessionDeletion(session.id);
   const [isEdited, setIsEdited] = useState(false);
@@ -45,15 +45,8 @@ export function PastSetSheet({ session, sessionExercise, exercise, set, onClose 
     });
   }
 
-  async function confirmClose() {
-    const isConfirmed = await confirm({
-      title: t('common.unsaved.title'),
-      message: t('common.unsaved.message'),
-      confirmLabel: t('common.action.discard'),
-      cancelLabel: t('common.unsaved.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onClose();
+  async function requestClose() {
+    if (!isEdited || (await confirmDiscard())) onClose();
   }
 
   const title = isNew
@@ -61,7 +54,7 @@ export function PastSetSheet({ session, sessionExercise, exercise, set, onClose 
     : t(`history.set.name.${set.kind}`, { number: getSetNumber(sessionExercise.sets, set) });
 
   return (
-    <BottomSheet title={title} subtitle={exercise.name} onClose={isEdited ? confirmClose : onClose}>
+    <BottomSheet title={title} subtitle={exercise.name} onClose={requestClose}>
       <PastSetForm
         set={set}
         exercise={exercise}

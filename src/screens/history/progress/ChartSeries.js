@@ -22,18 +22,19 @@ export const ChartSeries = memo(function ChartSeries({ layout }) {
   const checkInsById = useSelector(selectCheckInsById);
   const { positions, linePath, areaPath, gapPath, dotRadius } = layout;
   const { actionText: lineColor, surface } = theme.colors;
-  const positionsByLight = groupBy(positions, ({ point }) =>
+  const hasHalo = dotRadius >= MIN_HALO_RADIUS;
+  const positionsByLight = groupBy(dotRadius > 0 ? positions : [], ({ point }) =>
     getSessionLight(point.session, checkInsById),
   );
 
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Path d={areaPath} fill={lineColor} fillOpacity={0.12} />
-      <Path d={linePath} stroke={lineColor} strokeWidth={Math.min(2.5, dotRadius * 0.75)} />
+      <Path d={linePath} stroke={lineColor} strokeWidth={hasHalo ? 2.5 : 1.5} />
       {gapPath !== '' && (
         <Path d={gapPath} stroke={lineColor} strokeWidth={1.5} strokeDasharray={[2, 6]} />
       )}
-      {dotRadius >= MIN_HALO_RADIUS && (
+      {hasHalo && (
         <Path
           d={toDotPath(positions)}
           stroke={surface}

@@ -1,4 +1,4 @@
-import { getTimeTicks, getValueTicks } from '../../../utils/ticks';
+import { getTimeTicks, getValueTicks, TICK_STEPS } from '../../../utils/ticks';
 import { createScale, toLinePath } from '../plot';
 
 export const CHART_HEIGHT = 190;
@@ -8,11 +8,12 @@ const PLOT_PADDING = 11;
 const TIME_LABEL_WIDTH = 72;
 const GAP_DAY_COUNT = 60;
 
-/** The point spacing, in layout points, from which each dot radius fits. */
+/** The average distance between points from which each radius fits. Denser dots hide each other. */
 const DOT_SIZES = [
   { minSpacing: 10, radius: 4 },
   { minSpacing: 4, radius: 2.75 },
-  { minSpacing: 0, radius: 1.25 },
+  { minSpacing: 2, radius: 1.75 },
+  { minSpacing: 0, radius: 0 },
 ];
 
 /** Splits `positions` wherever no session was logged for more than GAP_DAY_COUNT days. */
@@ -49,9 +50,7 @@ export function getChartLayout({ points, metric, width }) {
     right: width,
   };
   const values = points.map(({ topSet }) => topSet[metric]);
-  const valueTicks = getValueTicks(Math.min(...values), Math.max(...values), {
-    isInteger: metric === 'reps',
-  });
+  const valueTicks = getValueTicks(Math.min(...values), Math.max(...values), TICK_STEPS[metric]);
   const dayNumbers = points.map(({ dayNumber }) => dayNumber);
   const [firstDay, lastDay] = [Math.min(...dayNumbers), Math.max(...dayNumbers)];
   const plotWidth = bounds.right - bounds.left;

@@ -1,0 +1,193 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCheckIn, buildExercise, buildSession } from '../support/builders';
+import { getButton, openHistory, pressButton, pressRadio, queryButton } from './historyDriver';
+
+async function openDetail(sessionOptions, dataOptions) {
+  await openHistory({ sessions: [buildSession(sessionOptions)], ...dataOptions });
+  await pressButton(/^Thursday 7 January/);
+}
+
+function openDetailWithCheckIn(checkInOptions) {
+  const checkIn = buildCheckIn({ date: '2027-01-07', ...checkInOptions });
+  return openDetail({ checkInId: checkIn.id }, { checkIns: [checkIn] });
+}
+
+function typeWeight(text) {
+  return fireEvent.changeText(screen.getByLabelText(/^Weight/), text);
+}
+
+describe('what it shows', () => {
+  test('the ratings and the pain of the check-in', async () => {
+    await openDetailWithCheckIn({ rating: 4, pains: [{ zone: 'knee', kind: 'dull' }] });
+
+    expect(screen.getByText(/Sleep.4/)).toBeOnTheScreen();
+    expect(screen.getByText(/Knee.*Dull/)).toBeOnTheScreen();
+  });
+
+  test('no ratings for a skipped check-in', async () => {
+    await openDetailWithCheckIn({ rating: 3, skipped: true });
+
+    expect(screen.getByText('Check-in skipped')).toBeOnTheScreen();
+    expect(screen.queryByText(/Sleep/)).not.toBeOnTheScreen();
+  });
+
+  test('the time and the reason of an exercise', async () => {
+    await openDetail();
+
+    expect(getButton('Bench Press, 9 min, view progress')).toBeOnTheScreen();
+    expect(screen.getByText('Yellow day: same as last time')).toBeOnTheScreen();
+  });
+
+  test('no light, time of day or duration for an import that has none', async () => {
+    await openDetail({ source: 'import', endedAt: null, isDateOnly: true });
+
+    expect(screen.getByText('Thu 7 Jan')).toBeOnTheScreen();
+    expect(screen.queryByText(/\d min|Total time|(Green|Yellow|Red) day/)).not.toBeOnTheScreen();
+  });
+
+  test('both sides of a swap', async () => {
+    const substitute = { exerciseId: 'dips', substitutedFromId: 'bench' };
+    await openDetail(
+      {
+        exercises: [
+          { sets: [], status: 'skipped' },
+          { ...substitute, routineItemId: 'item-bench' },
+        ],
+      },
+      { exercises: [buildExercise(), buildExercise({ id: 'dips', name: 'Dips' })] },
+    );
+
+    expect(screen.getByText('Swapped for Dips')).toBeOnTheScreen();
+    expect(screen.getByText('Instead of Bench Press')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['skipped', [], 'Skipped'],
+    ['setAside', [], 'Set aside'],
+    ['light', '30×12', 'Trained light'],
+  ])('the status %s', async (status, sets, expectedText) => {
+    await openDetail({ exercises: [{ status, sets }, {}] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('corrections', () => {
+  test('a set corrected from 600 kg to 60 kg shows at once', async () => {
+    await openDetail({ sets: '600×10' });
+
+    await pressButton(/Set 1, 600 kg × 10$/);
+    await typeWeight('60');
+    await pressButton('Save');
+
+    expect(getButton(/Set 1, 60 kg × 10$/)).toBeOnTheScreen();
+  });
+
+  test('a weight of 1001 kg is refused with its limits', async () => {
+    await openDetail({ sets: '60×10' });
+
+    await pressButton(/Set 1, 60 kg × 10$/);
+    await typeWeight('1001');
+    await pressButton('Save');
+
+    expect(screen.getByText('Use 0 to 1000')).toBeOnTheScreen();
+  });
+
+  test('closing the sheet after typing asks first', async () => {
+    await openDetail({ sets: '60×10' });
+
+    await pressButton(/Set 1, 60 kg × 10$/);
+    await typeWeight('65');
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('a working set can become a warm-up', async () => {
+    await openDetail({ sets: '40×10 60×8' });
+
+    await pressButton(/Set 1, 40 kg × 10$/);
+    await pressRadio('Warm-up');
+    await pressButton('Save');
+
+    expect(getButton(/Warm-up 1, 40 kg × 10$/)).toBeOnTheScreen();
+  });
+
+  test('an added set starts from the last working set', async () => {
+    await openDetail({ sets: '60×10,9' });
+
+    await pressButton('Add set to Bench Press');
+    await pressButton('Save');
+
+    expect(getButton(/Set 3, 60 kg × 9$/)).toBeOnTheScreen();
+  });
+
+  test('a deleted set returns with Undo', async () => {
+    await openDetail({ sets: '60×10,9' });
+    await pressButton(/Set 1, 60 kg × 10$/);
+    await pressButton('Delete set');
+    expect(queryButton(/60 kg × 10$/)).not.toBeOnTheScreen();
+
+    await pressButton('Undo');
+
+    expect(getButton(/Set 1, 60 kg × 10$/)).toBeOnTheScreen();
+  });
+
+  test('deleting the only set says that the session goes with it', async () => {
+    await openDetail({ sets: '60×10' });
+
+    await pressButton(/Set 1, 60 kg × 10$/);
+    await pressButton('Delete set');
+
+    expect(screen.getByText(/deletes the whole session/)).toBeOnTheScreen();
+  });
+
+  test('the feel can be changed', async () => {
+    await openDetail({ feel: 'right' });
+
+    await pressButton('How it felt, Just right');
+    await pressRadio('Very heavy');
+
+    expect(getButton('How it felt, Very heavy')).toBeOnTheScreen();
+  });
+
+  test('an unfinished session can be saved as finished', async () => {
+    await openDetail({ state: 'abandoned', feel: null });
+
+    await pressButton('Save as finished');
+    await pressRadio('Easy');
+
+    expect(getButton('How it felt, Easy')).toBeOnTheScreen();
+  });
+
+  test('a confirmed deletion returns to the list without the session', async () => {
+    await openDetail();
+
+    await pressButton('Delete session');
+    await pressButton('Delete');
+
+    expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+  });
+
+  test('a cancelled deletion keeps the session', async () => {
+    await openDetail();
+
+    await pressButton('Delete session');
+    await pressButton('Cancel');
+
+    expect(getButton(/Set 1, 60 kg × 10$/)).toBeOnTheScreen();
+  });
+
+  test('a detail further down the stack says that its session was deleted', async () => {
+    await openDetail();
+    await pressButton(/view progress$/);
+    await pressButton(/^Thu 7 Jan/);
+    await pressButton('Delete session');
+    await pressButton('Delete');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('This session is gone')).toBeOnTheScreen();
+  });
+});
