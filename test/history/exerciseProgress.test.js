@@ -91,3 +91,13 @@ test('says that an exercise no longer exists', async () => {
 
   expect(screen.getByText('This exercise is gone')).toBeOnTheScreen();
 });
+
+test('counts no jumps for an exercise that has only imported sessions', async () => {
+  await openHistory({ sessions: [buildSession({ source: 'import' })] });
+
+  await pressRadio('Exercises');
+  await pressButton(/^Bench Press/);
+
+  expect(screen.getByLabelText('Sessions: 1')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Jumps/)).not.toBeOnTheScreen();
+});

@@ -1,112 +1,8 @@
-import { fromDayNumber, toDayNumber } from '../../../src/utils/calendar';
-import {
-  buildCheckIn,
-  buildData,
-  buildExercise,
-  buildSession,
-} from '../../../test/support/builders';
+import { buildSeries, buildVariedData, listThousandEntries, listWeekly } from '../historyData';
 
 const demoHistory = { monthCount: 5 };
-const RATING_CYCLE = [4, 4, 3, 4, 3, 4, 2];
-const LONG_NAME = 'Single-Arm Incline Dumbbell Press with a Neutral Grip';
 
-/** Data with one exercise, trained `daysAgo` days before 11 January 2027 for each entry. */
-function buildSeries(entries, exerciseFields) {
-  const dates = entries.map(([daysAgo]) => fromDayNumber(toDayNumber('2027-01-11') - daysAgo));
-  const checkIns = dates.map((date, index) =>
-    buildCheckIn({ date, rating: RATING_CYCLE[index % RATING_CYCLE.length] }),
-  );
-  const sessions = entries.map(([, sets], index) =>
-    buildSession({ date: dates[index], checkInId: checkIns[index].id, sets }),
-  );
-  const exercises = [buildExercise(exerciseFields)];
-  return ({ language }) => buildData({ settings: { language }, exercises, checkIns, sessions });
-}
-
-/** Weekly entries for `buildSeries` that end `daysAgo`. */
-function listWeekly(notations, daysAgo = 1) {
-  return notations.map((sets, index) => [daysAgo + 7 * (notations.length - 1 - index), sets]);
-}
-
-function listThousandEntries() {
-  return Array.from({ length: 1000 }, (_, index) => {
-    const stepCount = Math.round(16 + Math.sqrt(index) + 2 * Math.sin(index / 25));
-    return [2 * (1000 - index), `${stepCount * 2.5}×8`];
-  });
-}
-
-function buildMixedSession() {
-  const zones = ['lowerBack'];
-  const jumpParams = { repMin: 8, repMax: 12, weight: 60, jumpWeight: 62.5, unit: 'kg' };
-  const benchSets = [
-    { weight: 40, reps: 10, kind: 'warmup' },
-    ...[8, 8, 7].map((reps) => ({ weight: 62.5, reps })),
-    { weight: 62.5, reps: 5, isExtra: true },
-    { weight: 45, reps: 12, kind: 'drop' },
-  ];
-  const reason = { code: 'jumpAccepted', params: jumpParams };
-  return buildSession({
-    date: '2027-01-09',
-    dayName: 'Mixed',
-    checkInId: 'check-in-2027-01-09',
-    exercises: [
-      { sets: benchSets, jumpOffered: true, reason },
-      { exerciseId: 'fly', sets: [], status: 'skipped' },
-      { exerciseId: 'press', sets: '22×10,9', substitutedFromId: 'fly', routineItemId: 'item-fly' },
-      {
-        exerciseId: 'row',
-        sets: '25×12',
-        status: 'light',
-        reason: { code: 'trainLight', params: { zones } },
-      },
-      {
-        exerciseId: 'deadlift',
-        sets: [],
-        status: 'setAside',
-        reason: { code: 'setAside', params: { zones } },
-      },
-    ],
-  });
-}
-
-/** One session of each kind. Two of them share 7 January. */
-function buildVariedData({ language }) {
-  const pains = [
-    { zone: 'lowerBack', kind: 'sharp' },
-    { zone: 'knee', kind: 'dull' },
-  ];
-  const names = { fly: 'Cable Fly', press: LONG_NAME, row: 'Barbell Row', deadlift: 'Deadlift' };
-  return buildData({
-    settings: { language },
-    exercises: [
-      buildExercise(),
-      ...Object.entries(names).map(([id, name]) => buildExercise({ id, name })),
-    ],
-    checkIns: [
-      buildCheckIn({ date: '2027-01-07', rating: 3, skipped: true }),
-      buildCheckIn({ date: '2027-01-09', pains }),
-    ],
-    sessions: [
-      buildMixedSession(),
-      buildSession({
-        dayName: 'Push',
-        state: 'abandoned',
-        feel: null,
-        checkInId: 'check-in-2027-01-07',
-        sets: '60×12',
-      }),
-      buildSession({
-        id: 'import',
-        dayName: 'Morning workout with a long name from another app',
-        source: 'import',
-        startedAt: '2027-01-07T12:00:00Z',
-        endedAt: null,
-        isDateOnly: true,
-      }),
-    ],
-  });
-}
-
+const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
 
 function openHistory({ page, t }) {
@@ -126,22 +22,18 @@ function createTapSteps(listNames) {
   };
 }
 
-function createScrollSteps(scrollTop) {
-  return async ({ page, t }) => {
+function createScrolledScene(name, buttonName) {
+  async function runSteps({ page, t }) {
     await createTapSteps(() => [/^Mixed/])({ page, t });
-    await page
-      .getByRole('heading', { name: t('history.detail.exercises') })
-      .evaluate((heading, top) => {
-        heading.scrollIntoView();
-        heading.parentElement.parentElement.parentElement.scrollTop += top;
-      }, scrollTop);
-  };
+    await scrollToTop(page.getByRole('button', { name: buttonName }));
+  }
+  return { name, data: buildVariedData, runSteps };
 }
 
 function createProgressSteps(range) {
   return async ({ page, t }) => {
     await openExercises({ page, t });
-    await tapButton(page, /^(Bench Press|Press de banca|Pull-up)/);
+    await tapButton(page, /×|reps/);
     if (!range) return;
     await page.getByRole('radio', { name: t(`history.progress.rangeName.${range}`) }).tap();
   };
@@ -164,6 +56,14 @@ export const scenes = [
     runSteps: createTapSteps((t) => [t('history.calendar.previous')]),
   },
   createVariedScene('list-varied', () => []),
+  {
+    name: 'list-rows',
+    data: buildVariedData,
+    async runSteps({ page, t }) {
+      await openHistory({ page, t });
+      await scrollToTop(page.getByRole('button', { name: /^Mixed/ }));
+    },
+  },
   createVariedScene('list-day-choice', (t) => [t('common.count.sessions', { count: 2 })]),
   {
     name: 'list-month-choice',
@@ -184,14 +84,30 @@ export const scenes = [
     },
   },
   createVariedScene('detail', () => [/^Mixed/]),
-  { name: 'detail-sets', data: buildVariedData, runSteps: createScrollSteps(0) },
-  { name: 'detail-statuses', data: buildVariedData, runSteps: createScrollSteps(2000) },
+  createScrolledScene('detail-sets', /^Bench Press/),
+  createScrolledScene('detail-statuses', /^Cable Fly/),
   createVariedScene('detail-imported', () => [/^Morning/]),
   createVariedScene('detail-unfinished', () => [/^Push/]),
   createVariedScene('detail-edit-set', () => [/^Mixed/, /× 7$/]),
   createVariedScene('detail-feel', (t) => [/^Mixed/, t('history.detail.feel')]),
   createVariedScene('detail-last-set', (t) => [/^Push/, /× 12$/, t('history.set.delete')]),
   { name: 'progress', demoHistory, runSteps: createProgressSteps() },
+  {
+    name: 'progress-performances',
+    demoHistory,
+    async runSteps({ page, t }) {
+      await createProgressSteps()({ page, t });
+      await scrollToTop(page.getByRole('radiogroup', { name: t('history.progress.period') }));
+    },
+  },
+  createVariedScene('detail-missing', (t) => [
+    /^Mixed/,
+    /^Barbell Row/,
+    /× 12/,
+    t('history.detail.delete'),
+    new RegExp(`^${t('common.action.delete')}$`),
+    t('common.action.back'),
+  ]),
   createVariedScene('progress-empty', () => [/^Mixed/, /^Deadlift/]),
   createProgressScene('one-point', [[4, '60×12,12,12']]),
   createProgressScene('flat', listWeekly(['60×8', '60×9', '60×9', '60×10', '60×11'])),

@@ -51,6 +51,7 @@ export function ExerciseList() {
           <ExerciseRow exercise={item.exercise} sessions={item.sessions} onOpen={openExercise} />
         </CardListItem>
       )}
+      initialNumToRender={12}
       windowSize={7}
       ListHeaderComponentStyle={styles.search}
       ListHeaderComponent={

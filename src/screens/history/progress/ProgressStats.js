@@ -4,6 +4,8 @@ import { StatRow } from '../../../components/StatRow';
 import { StatTile } from '../../../components/StatTile';
 import { useFormat } from '../../../i18n/useFormat';
 
+const MAX_TILE_COUNT = 3;
+
 function getRecordTile({ progress, exercise, t, format }) {
   const { topSet } = progress.recordPoint;
   const value = format.formatSet(topSet, exercise);
@@ -13,6 +15,16 @@ function getRecordTile({ progress, exercise, t, format }) {
     value: `${format.formatWeight(topSet.weight, topSet.unit)} × ${topSet.reps}`,
     label: t('history.progress.leastAssistance'),
   };
+}
+
+/** Returns null for an exercise with imported sessions only: an import does not record jumps. */
+function getJumpCountTile({ progress: { sessions, jumpCount }, t, format }) {
+  if (sessions.every(({ source }) => source === 'import')) return null;
+  return { value: format.formatNumber(jumpCount), label: t('history.progress.jumps') };
+}
+
+function getSessionCountTile({ progress: { sessions }, t, format }) {
+  return { value: format.formatNumber(sessions.length), label: t('history.progress.sessions') };
 }
 
 /** Returns null when no jump lies ahead: outside the routine, or with no assistance left. */
@@ -37,16 +49,16 @@ export function ProgressStats({ progress, exercise }) {
   const { t } = useTranslation();
   const format = useFormat();
   const context = { progress, exercise, t, format };
-  const sessionTile = {
-    value: format.formatNumber(progress.sessions.length),
-    label: t('history.progress.sessions'),
-  };
+  const tiles = [getRecordTile, getJumpCountTile, getNextJumpTile, getSessionCountTile]
+    .map((getTile) => getTile(context))
+    .filter(Boolean)
+    .slice(0, MAX_TILE_COUNT);
 
   return (
     <StatRow>
-      <StatTile {...getRecordTile(context)} />
-      <StatTile value={String(progress.jumpCount)} label={t('history.progress.jumps')} />
-      <StatTile {...(getNextJumpTile(context) ?? sessionTile)} />
+      {tiles.map((tile) => (
+        <StatTile key={tile.label} {...tile} />
+      ))}
     </StatRow>
   );
 }

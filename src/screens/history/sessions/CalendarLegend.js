@@ -10,23 +10,24 @@ import { useSelector } from '../../../store/StoreContext';
 import { useStyles } from '../../../theme/ThemeContext';
 import { groupBy } from '../../../utils/collections';
 
+const ENTRIES = [...LIGHTS, 'imported', 'none'];
+
 /** Names each colour of the calendar, with how many of `sessions` have it. */
 export function CalendarLegend({ sessions }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const checkInsById = useSelector(selectCheckInsById);
-  const sessionsByLight = groupBy(sessions, (session) => getSessionLight(session, checkInsById));
-  const lights = [...LIGHTS, null].filter((light) => sessionsByLight.has(light));
+  const sessionsByEntry = groupBy(sessions, (session) =>
+    session.source === 'import' ? 'imported' : (getSessionLight(session, checkInsById) ?? 'none'),
+  );
 
   return (
     <View style={styles.legend}>
-      {lights.map((light) => (
-        <View key={light} style={styles.entry}>
-          <LightDot light={light} hasLabel={false} />
+      {ENTRIES.filter((entry) => sessionsByEntry.has(entry)).map((entry) => (
+        <View key={entry} style={styles.entry}>
+          <LightDot light={LIGHTS.includes(entry) ? entry : null} hasLabel={false} />
           <AppText variant="detail" color="textSubtle">
-            {t(`history.calendar.legend.${light ?? 'none'}`, {
-              count: sessionsByLight.get(light).length,
-            })}
+            {t(`history.calendar.legend.${entry}`, { count: sessionsByEntry.get(entry).length })}
           </AppText>
         </View>
       ))}

@@ -41,20 +41,20 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }) {
     >
       <LightDot light={light} hasLabel={false} />
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
-          {jumpCount > 0 && <Pill tone="green" icon="arrow-up" label={String(jumpCount)} />}
-          {Boolean(unfinishedText) && <Pill label={unfinishedText} />}
+        <View style={styles.firstLine}>
+          <View style={styles.titleLine}>
+            <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            {jumpCount > 0 && <Pill tone="green" icon="arrow-up" label={String(jumpCount)} />}
+            {Boolean(unfinishedText) && <Pill label={unfinishedText} />}
+          </View>
+          <AppText variant="bodyStrong">{sizeText}</AppText>
         </View>
         <AppText variant="detail" color="textSubtle">
           {joinDetails(details)}
         </AppText>
       </View>
-      <AppText variant="bodyStrong" isTabular>
-        {sizeText}
-      </AppText>
       <Icon name="chevron-forward" color="textSubtle" size={18} style={styles.chevron} />
     </AppPressable>
   );
@@ -64,7 +64,9 @@ function createStyles({ spacing }) {
   return {
     row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: spacing.md },
     texts: { flex: 1, gap: 1 },
+    firstLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     titleLine: {
+      flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
