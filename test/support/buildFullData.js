@@ -1,6 +1,6 @@
 import { selectData } from '../../src/store/selectors';
-import { buildCheckIn, buildSession } from './builders';
-import { buildTwoExerciseData, logSet, startTraining } from './sessionDriver';
+import { buildCheckIn, buildSession, buildTwoExerciseData } from './builders';
+import { logSet, startTraining } from './sessionDriver';
 
 /** Starts a store with an imported, a finished and an active session, which has one set. */
 export async function startFullStore() {

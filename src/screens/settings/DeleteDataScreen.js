@@ -5,9 +5,9 @@ import { AppText } from '../../components/AppText';
 import { BackHeader } from '../../components/BackHeader';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { StatRow } from '../../components/StatRow';
-import { StatTile } from '../../components/StatTile';
+import { Section } from '../../components/Section';
 import { useExport } from '../../components/useExport';
 import { useFormat } from '../../i18n/useFormat';
 import { selectData } from '../../store/selectors';
@@ -17,7 +17,12 @@ import { DeleteConfirmation } from './DeleteConfirmation';
 import { ExportOption } from './ExportOption';
 import { useLastExportDate } from './useLastExportDate';
 
-const COUNTED_COLLECTIONS = ['sessions', 'checkIns', 'exercises'];
+const COLLECTION_ICONS = {
+  sessions: 'stats-chart-outline',
+  checkIns: 'sunny-outline',
+  routineDays: 'calendar-outline',
+  exercises: 'barbell-outline',
+};
 
 export function DeleteDataScreen() {
   const { t } = useTranslation();
@@ -53,15 +58,18 @@ export function DeleteDataScreen() {
           onPress={() => startExport('json')}
         />
       </Card>
-      <StatRow>
-        {COUNTED_COLLECTIONS.map((name) => (
-          <StatTile
-            key={name}
-            value={format.formatNumber(data[name].length)}
-            label={t(`settings.delete.${name}`, { count: data[name].length })}
-          />
-        ))}
-      </StatRow>
+      <Section title={t('settings.delete.stored')}>
+        <Card isList>
+          {Object.entries(COLLECTION_ICONS).map(([name, icon]) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`settings.delete.${name}`)}
+              value={format.formatNumber(data[name].length)}
+            />
+          ))}
+        </Card>
+      </Section>
     </Screen>
   );
 }

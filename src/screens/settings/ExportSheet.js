@@ -11,12 +11,8 @@ const FORMAT_ICONS = { json: 'shield-checkmark-outline', csv: 'grid-outline' };
 
 export function ExportSheet({ onClose }) {
   const { t } = useTranslation();
-  const { busyFormat, startExport } = useExport();
+  const { busyFormat, startExport } = useExport(onClose);
   const isIncomplete = useSelector((state) => state.storageStatus.unreadableKeys.length > 0);
-
-  async function handlePress(fileFormat) {
-    if (await startExport(fileFormat)) onClose();
-  }
 
   return (
     <BottomSheet title={t('settings.export.title')} onClose={onClose}>
@@ -29,7 +25,7 @@ export function ExportSheet({ onClose }) {
             subtitle={t(`settings.export.${fileFormat}.hint`)}
             isBusy={busyFormat === fileFormat}
             isDisabled={busyFormat !== null && busyFormat !== fileFormat}
-            onPress={() => handlePress(fileFormat)}
+            onPress={() => startExport(fileFormat)}
           />
         ))}
       </DividedList>

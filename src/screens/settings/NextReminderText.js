@@ -17,7 +17,7 @@ function getDayName(date, now) {
 }
 
 /** Says when a reminder fires next, or that it cannot fire. */
-export function NextReminderText({ time, weekdays }) {
+export function NextReminderText({ time, weekdays, style }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(REFRESH_INTERVAL_MS);
@@ -25,7 +25,7 @@ export function NextReminderText({ time, weekdays }) {
   const date = toLocalDate(getNextReminderTime({ time, weekdays }, now));
 
   return (
-    <AppText variant="detail" color="textSubtle">
+    <AppText variant="detail" color="textSubtle" style={style}>
       {permission === 'granted' && !hasError
         ? t(`settings.reminders.next.${getDayName(date, now)}`, {
             date: format.formatMediumDate(date),

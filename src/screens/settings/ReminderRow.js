@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SwitchRow } from '../../components/SwitchRow';
 import { useFormat } from '../../i18n/useFormat';
@@ -7,6 +7,9 @@ import { setReminderEnabled } from '../../store/reminderActions';
 import { useAppStore, useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
 import { NextReminderText } from './NextReminderText';
+
+/** Below this window width, at normal text size, the time picker goes under the title. */
+const INLINE_PICKER_MIN_WIDTH = 360;
 
 /** The reminder is off while `time` is null. Without `weekdays` it is daily. */
 export function ReminderRow({ name, icon, time, weekdays, onChangeTime, children }) {
@@ -16,6 +19,8 @@ export function ReminderRow({ name, icon, time, weekdays, onChangeTime, children
   const store = useAppStore();
   const language = useSelector((state) => state.settings.language);
   const { TimePicker } = store.services;
+  const { width, fontScale } = useWindowDimensions();
+  const isPickerInline = width / fontScale >= INLINE_PICKER_MIN_WIDTH;
   const isEnabled = time !== null;
 
   const timePicker = isEnabled && (
@@ -29,20 +34,23 @@ export function ReminderRow({ name, icon, time, weekdays, onChangeTime, children
   );
 
   return (
-    <View>
+    <View style={isEnabled && styles.enabled}>
       <SwitchRow
         icon={icon}
         title={t(`settings.reminders.${name}.title`)}
         subtitle={isEnabled ? undefined : t(`settings.reminders.${name}.hint`)}
         label={t(`settings.reminders.${name}.label`)}
-        accessory={timePicker}
+        accessory={isPickerInline && timePicker}
         value={isEnabled}
         onChange={(value) => setReminderEnabled(store, name, value)}
       />
       {isEnabled && (
         <View style={styles.details}>
           {children}
-          <NextReminderText time={time} weekdays={weekdays} />
+          <View style={styles.nextRow}>
+            <NextReminderText time={time} weekdays={weekdays} style={styles.nextText} />
+            {!isPickerInline && timePicker}
+          </View>
         </View>
       )}
     </View>
@@ -50,5 +58,10 @@ export function ReminderRow({ name, icon, time, weekdays, onChangeTime, children
 }
 
 function createStyles({ spacing }) {
-  return { details: { gap: spacing.sm, paddingBottom: spacing.md } };
+  return {
+    enabled: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+    details: { gap: spacing.sm },
+    nextRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    nextText: { flex: 1 },
+  };
 }

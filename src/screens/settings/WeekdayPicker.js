@@ -68,10 +68,16 @@ export function WeekdayPicker({ weekdays }) {
   );
 }
 
-function createStyles({ colors, radius, spacing }) {
+function createStyles({ colors, radius }) {
   return {
-    row: { flexDirection: 'row', marginHorizontal: -spacing.sm },
-    rowCell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    // On a 360-point window the seven targets reach into the card's padding.
+    row: {
+      flexDirection: 'row',
+      alignSelf: 'center',
+      justifyContent: 'space-between',
+      minWidth: '100%',
+    },
+    rowCell: { alignItems: 'center', justifyContent: 'center' },
     grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
     gridCell: { width: '25%', padding: 2 },
     chip: {

@@ -3,9 +3,9 @@ import { selectData } from '../../../src/store/selectors';
 import { finishSession } from '../../../src/store/sessionActions';
 import { undoSet } from '../../../src/store/setActions';
 import { HOUR_MS } from '../../../src/utils/time';
-import { buildData, buildSession } from '../../support/builders';
+import { buildData, buildSession, buildTwoExerciseData } from '../../support/builders';
 import { buildFullData, startFullStore } from '../../support/buildFullData';
-import { buildTwoExerciseData, logSet, startTraining } from '../../support/sessionDriver';
+import { logSet, startTraining } from '../../support/sessionDriver';
 import { flushPromises, restartStore, startStore } from '../../support/startStore';
 import { buildEmptyData, restoreInto } from './backupSupport';
 
