@@ -10,7 +10,7 @@ testJourney('pain, Train light, undo and Swap in one session', async ({ openApp 
   await tapControl(page, 'More options');
   await tapControl(page, 'Something hurts');
   await tapControl(page, 'Shoulder', 'checkbox');
-  await tapControl(page, 'Sharp / joint', 'radio');
+  await tapControl(page, 'Shoulder: Sharp / joint', 'radio');
   await tapControl(page, "Update today's plan");
   await waitForText(page, 'This area is not trained today');
 
@@ -33,7 +33,7 @@ testJourney(
     const page = await openApp({ data: buildTwoExerciseData() });
     await checkInAndStart(page, 3);
 
-    await page.getByRole('button', { name: 'Confirm set' }).dblclick({ delay: 40 });
+    await page.getByRole('button', { name: 'Confirm set', exact: true }).dblclick({ delay: 40 });
 
     await waitForText(page, 'Set 2');
     await tapControl(page, 'Confirm set');
