@@ -54,6 +54,12 @@ test('reports a jump earned for next time', async () => {
   expect(screen.getByText('Next time: jump to 62.5 kg')).toBeOnTheScreen();
 });
 
+test('reports the jump of an assisted exercise as less help', async () => {
+  await openSummary({ lastSets: '30×10,9,8', sets: '30×12,12,12', exercise: { isAssisted: true } });
+
+  expect(screen.getByText('Next time, less help: 27.5 kg assistance')).toBeOnTheScreen();
+});
+
 test('reports the reps gained', async () => {
   await openSummary({ sets: '60×10,10,10' });
 

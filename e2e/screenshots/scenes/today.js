@@ -54,6 +54,7 @@ export const scenes = [
     data: createGreenData,
     async runSteps({ page, t }) {
       await clickButton(page, t('today.start'));
+      await clickButton(page, t('common.action.confirm'));
       await clickButton(page, t('session.set.confirm'));
       await page.getByRole('tab', { name: t('common.tab.today') }).click();
     },

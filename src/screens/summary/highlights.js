@@ -13,15 +13,16 @@ export const HIGHLIGHT_APPEARANCE = {
 
 const TYPES_BY_RANK = Object.keys(HIGHLIGHT_APPEARANCE);
 
+/** These read differently for an assisted exercise, whose weight falls as it gets harder. */
+const LOAD_CHANGE_TYPES = ['jumpTaken', 'jumpEarned', 'jumpWaiting', 'weightRecord'];
+
 /** Returns the type among `highlights` that comes first in HIGHLIGHT_APPEARANCE, or undefined. */
 export function getLeadingType(highlights) {
   return TYPES_BY_RANK.find((type) => highlights.some((highlight) => highlight.type === type));
 }
 
 function getMessageName({ type, isRecord }, exercise) {
-  if (exercise.isAssisted && (type === 'jumpTaken' || type === 'weightRecord')) {
-    return `${type}Assisted`;
-  }
+  if (exercise.isAssisted && LOAD_CHANGE_TYPES.includes(type)) return `${type}Assisted`;
   return isRecord ? `${type}Record` : type;
 }
 

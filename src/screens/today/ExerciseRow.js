@@ -14,7 +14,8 @@ function getReasonPill({ code, params }, exercise, { t, format }) {
   if (code === 'setAside') return { tone: 'red', icon: 'bandage', label: t('today.setAside') };
   if (code !== 'jump') return null;
   const weight = format.formatLoad(params.jumpWeight, exercise, params.unit);
-  return { tone: 'green', icon: 'arrow-up', label: t('today.jumpTo', { weight }) };
+  const label = t(exercise.isAssisted ? 'today.jumpToAssisted' : 'today.jumpTo', { weight });
+  return { tone: 'green', icon: 'arrow-up', label };
 }
 
 function getCautions(exercise, pains, t) {
