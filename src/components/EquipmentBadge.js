@@ -8,7 +8,7 @@ const EQUIPMENT_PATHS = {
   barbell: 'M1 12h22M4 9v6M7 6v12M17 6v12M20 9v6',
   dumbbell: 'M9.5 14.5l5-5M3 15.5l4-4 5.5 5.5-4 4zM11.5 7l4-4L21 8.5l-4 4z',
   machine: 'M12 2v7M6 9h12v12H6zM6 13h12M6 17h12M8 2h8',
-  cable: 'M12 2.5a3 3 0 1 0 0 6a3 3 0 0 0 0-6zM15 5.5V14M15 14l-4.5 7h9zM9 5.5V11M6 11h6',
+  cable: 'M12 2a3.5 3.5 0 1 0 0 7a3.5 3.5 0 0 0 0-7zM12 5.5v.1M12 9v7M2 20l4-4h12l4 4',
   bodyweight:
     'M12 2a2.2 2.2 0 1 0 0 4.4a2.2 2.2 0 0 0 0-4.4zM4 8l8 1.5L20 8M12 9.5V15M8 22l4-7 4 7',
 };

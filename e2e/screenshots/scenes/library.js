@@ -1,5 +1,6 @@
 import { createDemoRoutine } from '../../../dev/demoRoutine';
-import { getButton, getTextbox, openRoutineTab } from '../../support/routineSteps';
+import { getButton, openRoutineTab } from '../../support/routineSteps';
+import { fillField } from '../../support/sessionSteps';
 
 const DELETED_NAME = 'Zercher Squat';
 
@@ -85,7 +86,7 @@ export const scenes = [
     getButton(page, t('common.action.save')).tap(),
   ),
   createScene('editor-restore', openNewExercise, ({ page, t }) =>
-    getTextbox(page, t('common.field.name')).fill(DELETED_NAME),
+    fillField(page, t('common.field.name'), DELETED_NAME),
   ),
   createScene('delete', openEditor, ({ page, t }) =>
     getButton(page, t('library.delete.open')).tap(),

@@ -1,5 +1,6 @@
 import { createDemoRoutine } from '../../../dev/demoRoutine';
-import { getButton, getTextbox, openRoutineTab } from '../../support/routineSteps';
+import { getButton, openRoutineTab } from '../../support/routineSteps';
+import { fillField } from '../../support/sessionSteps';
 
 const demoHistory = { monthCount: 1 };
 
@@ -71,7 +72,7 @@ export const scenes = [
     async runSteps({ page, t }) {
       await openDayMenu({ page, t });
       await getButton(page, t('common.action.rename')).tap();
-      await getTextbox(page, t('common.field.name')).fill(t('routine.starterDays.lowerA'));
+      await fillField(page, t('common.field.name'), t('routine.starterDays.lowerA'));
       await getButton(page, t('common.action.save')).tap();
     },
   },
@@ -89,7 +90,7 @@ export const scenes = [
     async runSteps({ page, t }) {
       await openRoutineTab({ page, t });
       await getButton(page, t('routine.bulk.open')).tap();
-      await getTextbox(page, t('common.field.rest')).fill('120');
+      await fillField(page, t('common.field.rest'), '120');
     },
   },
   { name: 'item', data: buildRoutineData, runSteps: openItemEditor },
@@ -98,9 +99,9 @@ export const scenes = [
     data: buildRoutineData,
     async runSteps({ page, t }) {
       await openItemEditor({ page, t });
-      await getTextbox(page, t('common.field.sets')).fill('6,5,5');
-      await getTextbox(page, t('routine.item.repMax')).fill('6');
-      await getTextbox(page, t('routine.item.startWeight')).fill('1001');
+      await fillField(page, t('common.field.sets'), '6,5,5');
+      await fillField(page, t('routine.item.repMax'), '6');
+      await fillField(page, t('routine.item.startWeight'), '1001');
       await getButton(page, t('common.action.save')).tap();
     },
   },

@@ -56,6 +56,7 @@ export function ExercisePickerScreen({ navigation, route }) {
       <OptionRow
         option={option}
         {...getTag(option)}
+        isDisabled={target.type === 'library' && option.exercise?.archived === false}
         selectionNumber={isMultiple ? selectedKeys.indexOf(option.key) + 1 : undefined}
         onPress={isMultiple ? toggleOption : pickOption}
       />
@@ -94,6 +95,7 @@ export function ExercisePickerScreen({ navigation, route }) {
     <Screen header={header} footer={footer} isScrollable={false}>
       <OptionList
         sections={sections}
+        filters={filters}
         renderOption={renderOption}
         ListEmptyComponent={<NoMatches filters={filters}>{createButton}</NoMatches>}
         ListFooterComponent={hasOptions ? createButton : null}

@@ -87,6 +87,7 @@ export function LibraryScreen({ navigation }) {
     <Screen header={header} isScrollable={false}>
       <OptionList
         sections={sections}
+        filters={filters}
         renderOption={renderOption}
         ListHeaderComponent={filters.query === '' ? <ReviewBanner /> : null}
         ListEmptyComponent={<NoMatches filters={filters}>{addButton}</NoMatches>}

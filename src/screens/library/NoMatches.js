@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Section } from '../../components/Section';
+import { useKeyboardVisibility } from '../../components/useKeyboardVisibility';
 
 /** The empty result of a search. `children` is the action that adds what is missing. */
 export function NoMatches({ filters, children }) {
   const { t } = useTranslation();
-  return (
-    <EmptyState illustration="search" title={t('library.noMatches')}>
+  const isKeyboardVisible = useKeyboardVisibility();
+  const actions = (
+    <>
       {children}
       {filters.hasChipFilter && (
         <Button
@@ -16,6 +19,16 @@ export function NoMatches({ filters, children }) {
           onPress={() => filters.update({ muscle: null, equipment: null })}
         />
       )}
+    </>
+  );
+
+  // The illustration would push the actions behind the keyboard.
+  if (isKeyboardVisible) {
+    return <Section title={t('library.noMatches')}>{actions}</Section>;
+  }
+  return (
+    <EmptyState illustration="search" title={t('library.noMatches')}>
+      {actions}
     </EmptyState>
   );
 }

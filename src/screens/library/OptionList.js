@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { CardListItem } from '../../components/CardListItem';
 import { ScreenList } from '../../components/ScreenList';
@@ -19,10 +19,18 @@ function flattenSections(sections) {
     ]);
 }
 
-/** A virtualized list of `sections`, each `{ title, options }`, drawn as one card per section. */
-export function OptionList({ sections, renderOption, ...listProps }) {
+/**
+ * A virtualized list of `sections`, each `{ title, options }`, drawn as one card per section. It
+ * returns to the top when `filters`, the result of `useExerciseFilters`, change.
+ */
+export function OptionList({ sections, filters, renderOption, ...listProps }) {
   const styles = useStyles(createStyles);
   const rows = useMemo(() => flattenSections(sections), [sections]);
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filters.query, filters.muscle, filters.equipment]);
 
   function renderRow({ item: { title, option, isFirst, isLast } }) {
     if (!option)
@@ -36,6 +44,7 @@ export function OptionList({ sections, renderOption, ...listProps }) {
 
   return (
     <ScreenList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       initialNumToRender={12}

@@ -19,6 +19,7 @@ export const OptionRow = memo(function OptionRow({
   tag,
   tagTone,
   selectionNumber,
+  isDisabled,
   onPress,
 }) {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export const OptionRow = memo(function OptionRow({
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isCheckbox ? selectionNumber > 0 : undefined}
       label={[option.name, description, tag].filter(Boolean).join(', ')}
+      isDisabled={isDisabled}
       style={styles.row}
       onPress={() => onPress(option)}
     >

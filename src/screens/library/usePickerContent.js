@@ -22,19 +22,20 @@ export function usePickerContent(target, applyFilters) {
 
   const sections = useMemo(() => {
     const isOffered = ({ exercise }) => !exercise || exercise.id !== replacedExercise?.id;
-    const ownOptions =
-      target.type === 'library' ? [] : exerciseOptions.filter(({ exercise }) => !exercise.archived);
+    const ownOptions = applyFilters(
+      exerciseOptions.filter((option) => !option.exercise.archived && isOffered(option)),
+    );
     const catalogGroups = groupBy(
       applyFilters(catalogOptions.filter(isOffered)),
       (option) => option.primaryMuscle,
     );
-    return [
-      { title: t('library.section.own'), options: applyFilters(ownOptions.filter(isOffered)) },
-      ...[...catalogGroups].map(([muscle, options]) => ({
-        title: t('library.section.catalog', { muscle: t(`common.muscle.${muscle}`) }),
-        options,
-      })),
-    ];
+    const catalogSections = [...catalogGroups].map(([muscle, options]) => ({
+      title: t('library.section.catalog', { muscle: t(`common.muscle.${muscle}`) }),
+      options,
+    }));
+    return target.type === 'library'
+      ? [...catalogSections, { title: t('library.section.added'), options: ownOptions }]
+      : [{ title: t('library.section.own'), options: ownOptions }, ...catalogSections];
   }, [applyFilters, catalogOptions, exerciseOptions, replacedExercise, t, target.type]);
 
   function getTag(option) {

@@ -8,7 +8,15 @@ import { Pill } from '../../components/Pill';
 import { selectExercisesById } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
-import { summarizeNames } from './summarizeNames';
+
+const LISTED_NAME_COUNT = 2;
+
+/** "Squat, Romanian Deadlift and 3 more" */
+function summarizeNames(t, names) {
+  const listedNames = names.slice(0, LISTED_NAME_COUNT).join(', ');
+  const count = names.length - LISTED_NAME_COUNT;
+  return count > 0 ? t('routine.day.namesAndMore', { names: listedNames, count }) : listedNames;
+}
 
 export function DayHeader({ day, isNext, isExpanded, onPress }) {
   const { t } = useTranslation();

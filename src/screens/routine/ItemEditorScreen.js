@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/BackHeader';
@@ -30,6 +31,7 @@ function ItemEditor({ day, item, exercise }) {
   const navigation = useNavigation();
   const store = useAppStore();
   const scrollRef = useFormScrollRef();
+  const startWeightRef = useRef(null);
   const form = useItemFields(item, exercise);
   const disableGuard = useUnsavedChangesGuard(form.isDirty);
   const itemCount = day.items.length;
@@ -41,12 +43,15 @@ function ItemEditor({ day, item, exercise }) {
   }
 
   function handleSave() {
-    if (!form.validate()) {
+    const invalidField = form.submit();
+    if (invalidField === 'startWeight') {
+      startWeightRef.current.focus();
+    } else if (invalidField) {
       scrollRef.current.scrollTo({ y: 0 });
-      return;
+    } else {
+      updateItem(store, { dayId: day.id, itemId: item.id }, form.values);
+      leaveScreen();
     }
-    updateItem(store, { dayId: day.id, itemId: item.id }, form.values);
-    leaveScreen();
   }
 
   function handleRemove() {
@@ -66,7 +71,7 @@ function ItemEditor({ day, item, exercise }) {
       footer={<Button label={t('common.action.save')} onPress={handleSave} />}
       scrollRef={scrollRef}
     >
-      <ItemFields form={form} exercise={exercise} />
+      <ItemFields startWeightRef={startWeightRef} form={form} exercise={exercise} />
       <ExerciseLink exercise={exercise} />
       {itemCount > 1 && (
         <ButtonRow>

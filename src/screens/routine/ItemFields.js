@@ -15,7 +15,7 @@ function getStartWeightLabelKey({ isAssisted, equipment }) {
 }
 
 /** `form` is the result of `useItemFields`. */
-export function ItemFields({ form: { fields, isRangeInverted }, exercise }) {
+export function ItemFields({ form: { fields, isRangeInverted }, exercise, startWeightRef }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const hasHistory = useSelector(selectSessionsByExerciseId).has(exercise.id);
@@ -45,6 +45,7 @@ export function ItemFields({ form: { fields, isRangeInverted }, exercise }) {
         </FieldRow>
       </Field>
       <Stepper
+        ref={startWeightRef}
         label={t(getStartWeightLabelKey(exercise))}
         caption={exercise.unit}
         placeholder="–"

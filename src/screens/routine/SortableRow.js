@@ -5,6 +5,8 @@ import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { useStyles } from '../../theme/ThemeContext';
 
+const HANDLE_SIZE = 52;
+
 /** A row of a SortableList. Screen readers skip the handle and use Move up and Move down. */
 export function SortableRow({ id, children }) {
   const styles = useStyles(createStyles);
@@ -30,10 +32,10 @@ function createStyles({ colors, spacing }) {
     row: { flexDirection: 'row', paddingLeft: spacing.lg },
     content: { flex: 1 },
     handle: {
-      width: 52,
       flexGrow: 1,
-      maxWidth: 52,
-      minHeight: 52,
+      maxWidth: HANDLE_SIZE,
+      minWidth: HANDLE_SIZE,
+      minHeight: HANDLE_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
     },

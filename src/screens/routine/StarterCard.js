@@ -3,14 +3,12 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { selectSettings } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
 import { getCatalogEntry } from '../../training/exerciseOptions';
-import { summarizeNames } from './summarizeNames';
 
 export function StarterCard({ starterRoutine, onPress }) {
   const { t } = useTranslation();
@@ -25,20 +23,17 @@ export function StarterCard({ starterRoutine, onPress }) {
     <Card label={`${name}, ${frequency}`} onPress={onPress}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <AppText variant="cardTitle">{name}</AppText>
-          <Pill label={frequency} icon="calendar-outline" tone="action" />
+          <AppText variant="heading">{name}</AppText>
+          <Pill label={frequency} tone="action" />
         </View>
-        <Icon name="add-circle" color="actionText" size={30} />
+        <Icon name="chevron-forward" color="textSubtle" size={18} />
       </View>
-      <Divider />
       <View style={styles.days}>
         {starterRoutine.days.map((day) => (
-          <View key={day.key}>
-            <AppText variant="bodyStrong">{t(`routine.starterDays.${day.key}`)}</AppText>
-            <AppText variant="detail" color="textSubtle">
-              {summarizeNames(t, listNames(day))}
-            </AppText>
-          </View>
+          <AppText key={day.key} variant="detail" color="textSubtle" numberOfLines={1}>
+            <AppText variant="detailStrong">{`${t(`routine.starterDays.${day.key}`)}: `}</AppText>
+            {listNames(day).join(', ')}
+          </AppText>
         ))}
       </View>
     </Card>
@@ -48,7 +43,14 @@ export function StarterCard({ starterRoutine, onPress }) {
 function createStyles({ spacing }) {
   return {
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    titles: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-    days: { gap: spacing.sm },
+    titles: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+      rowGap: spacing.xs,
+    },
+    days: { gap: spacing.xs },
   };
 }

@@ -55,7 +55,7 @@ function useStartWeightField(item, exercise) {
   return field;
 }
 
-/** The state of the item editor. `validate()` shows every error and returns true without any. */
+/** The item editor's state. `submit()` shows every error and names the first invalid field, or null. */
 export function useItemFields(item, exercise) {
   const repOptions = { limit: LIMITS.targetReps, isInteger: true };
   const fields = {
@@ -71,9 +71,10 @@ export function useItemFields(item, exercise) {
   const isRangeInverted = repMin.isValid && repMax.isValid && repMax.value < repMin.value;
   const isValid = !isRangeInverted && Object.values(fields).every((field) => field.isValid);
 
-  function validateFields() {
+  function submitForm() {
     Object.values(fields).forEach((field) => field.validate());
-    return isValid;
+    const invalidName = Object.keys(fields).find((name) => !fields[name].isValid);
+    return invalidName ?? (isRangeInverted ? 'repMax' : null);
   }
 
   return {
@@ -81,6 +82,6 @@ export function useItemFields(item, exercise) {
     values,
     isRangeInverted,
     isDirty: !isValid || isChangedBy(item, values),
-    validate: validateFields,
+    submit: submitForm,
   };
 }
