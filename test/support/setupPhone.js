@@ -1,6 +1,7 @@
 import { format } from 'node:util';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-sortables', () => ({ ...require('./sortablesMock') }));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
