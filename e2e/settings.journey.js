@@ -16,7 +16,9 @@ testJourney('a check-in reminder fires at its time and opens the check-in', asyn
   const page = await openApp({ demoHistory: { monthCount: 1 } });
   await openSettings(page);
   await page.getByRole('switch', { name: t('settings.reminders.checkInReminder.label') }).tap();
-  await page.getByLabel(t('settings.reminders.checkInReminder.timeLabel')).fill('06:45');
+  const timeField = page.getByLabel(t('settings.reminders.checkInReminder.timeLabel'));
+  await timeField.tap();
+  await timeField.fill('06:45');
   await page.getByText(t('settings.reminders.next.tomorrow', { time: '6:45' })).waitFor();
 
   await callDevControl(page, 'advanceClock', DAY_MS);
