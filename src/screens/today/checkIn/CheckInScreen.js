@@ -11,6 +11,7 @@ import { RATING_NAMES } from '../../../constants/rules';
 import { saveCheckIn, skipCheckIn } from '../../../store/checkInActions';
 import { useAppStore, useSelector } from '../../../store/StoreContext';
 import { selectCurrentCheckIn } from '../../../store/todaySelectors';
+import { useStyles } from '../../../theme/ThemeContext';
 import { RatingRow } from './RatingRow';
 
 /** Below this window height the four ratings share one card, so that none needs scrolling. */
@@ -24,6 +25,7 @@ function getSavedRatings(checkIn) {
 export function CheckInScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useAppStore();
+  const styles = useStyles(createStyles);
   const checkIn = useSelector(selectCurrentCheckIn);
   const [ratings, setRatings] = useState(() => getSavedRatings(checkIn));
   const isCompact = useWindowDimensions().height < SEPARATE_CARDS_MIN_HEIGHT;
@@ -75,12 +77,22 @@ export function CheckInScreen({ navigation }) {
       header={<BackHeader title={t('checkIn.title')} trailing={skipButton} />}
       footer={
         <ButtonRow>
-          <Button variant="secondary" isDisabled={!isComplete} {...secondaryAction} />
-          <Button isDisabled={!isComplete} {...mainAction} />
+          <Button
+            variant="secondary"
+            isDisabled={!isComplete}
+            style={styles.action}
+            {...secondaryAction}
+          />
+          <Button isDisabled={!isComplete} style={styles.action} {...mainAction} />
         </ButtonRow>
       }
     >
       {isCompact ? <Card isList>{rows}</Card> : rows.map((row) => <Card key={row.key}>{row}</Card>)}
     </Screen>
   );
+}
+
+function createStyles({ spacing }) {
+  // Narrow padding keeps both actions on one line at 320 points.
+  return { action: { paddingHorizontal: spacing.sm } };
 }
