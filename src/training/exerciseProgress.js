@@ -15,14 +15,14 @@ export const RANGES = Object.keys(RANGE_MONTH_COUNTS);
 
 const MIN_DEFAULT_POINT_COUNT = 5;
 
-/** Returns the exercises of `session` that are `exerciseId`: a day can hold one twice. */
-export function getSessionExercises(session, exerciseId) {
-  return session.exercises.filter((sessionExercise) => sessionExercise.exerciseId === exerciseId);
-}
-
-export function getExerciseSets(session, exerciseId) {
-  const matches = getSessionExercises(session, exerciseId);
-  return matches.length === 1 ? matches[0].sets : matches.flatMap(({ sets }) => sets);
+/** Returns every set of `exerciseId` in a session, which can hold the exercise twice. */
+export function getExerciseSets({ exercises }, exerciseId) {
+  let sets = [];
+  // An indexed loop: this runs for every session of a graph, and callbacks are slow without a JIT.
+  for (let index = 0; index < exercises.length; index += 1) {
+    if (exercises[index].exerciseId === exerciseId) sets = sets.concat(exercises[index].sets);
+  }
+  return sets;
 }
 
 function convertSet(set, unit) {

@@ -43,7 +43,7 @@ function listMonthStarts(firstDay, lastDay, monthStep) {
  * `lastDay`. `unit` is 'day', or 'month' when every tick is the first day of a month.
  */
 export function getTimeTicks(firstDay, lastDay, maxCount) {
-  const dayStep = DAY_STEPS.find((step) => (lastDay - firstDay) / step < maxCount);
+  const dayStep = DAY_STEPS.find((step) => (lastDay - firstDay) / step <= maxCount - 1);
   if (dayStep) return { unit: 'day', dayNumbers: listSteps(firstDay, lastDay, dayStep) };
 
   const monthSteps = [...MONTH_STEPS, ...YEAR_STEPS.map((step) => step * MONTHS_PER_YEAR)];

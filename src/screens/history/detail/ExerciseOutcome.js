@@ -70,7 +70,7 @@ export function ExerciseOutcome({ session, sessionExercise, exercise }) {
 
 function createStyles({ spacing }) {
   return {
-    outcome: { gap: 6, marginTop: -6, paddingBottom: spacing.xs },
+    outcome: { gap: 6, marginTop: -2, paddingBottom: spacing.xs },
     pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   };
 }

@@ -5,7 +5,7 @@ import { useFormat } from '../../../i18n/useFormat';
 import { useTheme } from '../../../theme/ThemeContext';
 import { fromDayNumber, getYear } from '../../../utils/calendar';
 
-const LABEL_GAP = 6;
+const LABEL_GAP = 7;
 const TICK_LENGTH = 4;
 
 /** An upper estimate of a character's width, which keeps the outer labels inside the graph. */

@@ -3,7 +3,7 @@ import { createScale, toLinePath } from '../plot';
 
 export const CHART_HEIGHT = 190;
 
-const MARGIN = { top: 12, bottom: 24, left: 34 };
+const MARGIN = { top: 12, bottom: 24, left: 36 };
 const PLOT_PADDING = 11;
 const TIME_LABEL_WIDTH = 72;
 const GAP_DAY_COUNT = 60;

@@ -50,12 +50,12 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }) {
             {Boolean(unfinishedText) && <Pill label={unfinishedText} />}
           </View>
           <AppText variant="bodyStrong">{sizeText}</AppText>
+          <Icon name="chevron-forward" color="textSubtle" size={18} style={styles.chevron} />
         </View>
         <AppText variant="detail" color="textSubtle">
           {joinDetails(details)}
         </AppText>
       </View>
-      <Icon name="chevron-forward" color="textSubtle" size={18} style={styles.chevron} />
     </AppPressable>
   );
 });
@@ -73,6 +73,6 @@ function createStyles({ spacing }) {
       columnGap: spacing.sm,
     },
     title: { flexShrink: 1 },
-    chevron: { marginHorizontal: -spacing.xs },
+    chevron: { marginRight: -spacing.xs },
   };
 }
