@@ -20,7 +20,9 @@ export function getExerciseSets({ exercises }, exerciseId) {
   let sets = [];
   // An indexed loop: this runs for every session of a graph, and callbacks are slow without a JIT.
   for (let index = 0; index < exercises.length; index += 1) {
-    if (exercises[index].exerciseId === exerciseId) sets = sets.concat(exercises[index].sets);
+    const sessionExercise = exercises[index];
+    if (sessionExercise.exerciseId !== exerciseId) continue;
+    sets = sets.length === 0 ? sessionExercise.sets : sets.concat(sessionExercise.sets);
   }
   return sets;
 }
