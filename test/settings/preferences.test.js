@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { DARK_THEME } from '../../src/theme/themes';
+import { pressButton, pressControl, renderSettings } from './settingsSupport';
+
+test('a new language applies at once to the screen and the tab bar', async () => {
+  await renderSettings();
+
+  await pressButton('Language, English');
+  await pressControl('radio', 'Español');
+
+  expect(screen.getByRole('button', { name: 'Idioma, Español' })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeSelected();
+});
+
+test('the default unit changes to pounds', async () => {
+  await renderSettings();
+
+  await pressButton('Default unit, kg');
+  await pressControl('radio', 'Pounds');
+
+  expect(screen.getByRole('button', { name: 'Default unit, lb' })).toBeOnTheScreen();
+});
+
+test('the dark appearance overrides a light one', async () => {
+  const { systemUi } = await renderSettings({ settings: { theme: 'light' } });
+
+  await pressButton('Appearance, Light');
+  await pressControl('radio', 'Dark');
+
+  expect(systemUi.calls.at(-1).args).toEqual([DARK_THEME.colors.background]);
+});
+
+test('shows the version and the disclaimer', async () => {
+  await renderSettings({ services: { appInfo: { version: '2.3.4' } } });
+
+  expect(screen.getByText('2.3.4')).toBeOnTheScreen();
+  expect(screen.getByText(/does not replace a doctor or a coach/)).toBeOnTheScreen();
+});
+
+test('the rules row opens the rules screen', async () => {
+  await renderSettings();
+
+  await pressButton('How the rules work');
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Rules');
+});
