@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, typeInField } from '../support/sessionScreen';
-import { openRoutine, readCollection, readField, readItemNames } from './routineDriver';
+import { openDialog, openRoutine, readCollection, readField, readItemNames } from './routineDriver';
 
 async function chooseDayAction(name) {
   await pressControl('Options for Upper A');
@@ -51,7 +51,7 @@ test('closing an edited name asks first', async () => {
   await chooseDayAction('Rename');
   await typeInField('Name', 'Push');
 
-  await pressControl('Close');
+  await openDialog('Close');
   await pressControl('Keep editing');
 
   expect(readField('Name')).toBe('Push');

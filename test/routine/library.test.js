@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildData, buildExercise } from '../support/builders';
 import { pressControl, typeInField } from '../support/sessionScreen';
 import {
+  openDialog,
   openExerciseEditor,
   openLibrary,
   readCollection,
@@ -133,7 +134,7 @@ test('leaving an edited exercise asks first', async () => {
 test('deleting says first what happens to the routine and to History', async () => {
   await openExerciseEditor('Bench Press');
 
-  await pressControl('Delete exercise');
+  await openDialog('Delete exercise');
 
   expect(
     screen.getByText(
@@ -147,7 +148,7 @@ test('a deleted exercise with history is brought back from the library', async (
     buildData({ exercises: [buildExercise({ archived: true })], routineDays: [] }),
   );
 
-  await pressControl(/^Bench Press,/);
+  await openDialog(/^Bench Press,/);
   await pressControl('Bring it back');
 
   expect(readCollection(services, 'exercises')[0].archived).toBe(false);
@@ -160,7 +161,7 @@ test.each([
   const services = await openExerciseEditor('Bench Press');
 
   await pressControl(/^Merge into another/);
-  await pressControl(/^Dumbbell Press,/);
+  await openDialog(/^Dumbbell Press,/);
   await pressControl(answer);
 
   expect(readCollection(services, 'exercises').map(({ id }) => id)).toEqual(expectedIds);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildTwoExerciseData } from '../support/builders';
 import { renderApp } from '../support/renderApp';
@@ -21,6 +21,11 @@ export async function openExerciseEditor(name, data) {
   const services = await openLibrary(data);
   await pressControl(new RegExp(`^${name},`));
   return services;
+}
+
+/** Presses a button whose handler awaits a dialog. `fireEvent` would wait for that handler to end. */
+export function openDialog(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 export function searchExercises(query) {
