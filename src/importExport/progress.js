@@ -13,6 +13,13 @@ export function runToCompletion(steps) {
   return step.value;
 }
 
+/** Delegates to the generator `steps`, mapping its progress from 0–1 to `range`. */
+export function* scaleProgress(steps, [start, end]) {
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) yield start + (end - start) * step.value;
+  return step.value;
+}
+
 /** The part of the progress bar that each stage of a CSV import fills. */
 export const PROGRESS_RANGES = {
   rows: [0, 0.55],

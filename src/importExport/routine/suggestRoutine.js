@@ -28,9 +28,9 @@ function getRecentSessions(sessions, now) {
 }
 
 /**
- * Returns the routine of the last eight weeks of `sessions` (newest first) as `[{ name, items }]`,
- * or [] when nothing repeats. The day trained longest ago comes first, since it is due next.
- * `getDayName(number)` names a day that the file does not name.
+ * Returns the routine of the last eight weeks of `sessions` (newest first) as
+ * `[{ name, items, lastStartedAt }]`, or [] when nothing repeats. The day trained longest ago comes
+ * first, since it is due next. `getDayName(number)` names a day that the file does not name.
  */
 export function suggestRoutine({ sessions, exercises, now, getDayName }) {
   const exercisesById = indexById(exercises);
@@ -51,5 +51,9 @@ export function suggestRoutine({ sessions, exercises, now, getDayName }) {
     .filter((day) => isWithinDays(day.latestSession, days[0].latestSession, RETIRED_AFTER_DAYS))
     .slice(0, MAX_DAY_COUNT)
     .reverse()
-    .map(({ name, items }, index) => ({ name: createName(name ?? getDayName(index + 1)), items }));
+    .map(({ name, items, latestSession }, index) => ({
+      name: createName(name ?? getDayName(index + 1)),
+      items,
+      lastStartedAt: latestSession.startedAt,
+    }));
 }
