@@ -1,13 +1,17 @@
-// Prints what the app's importer makes of a file, on an empty library.
+// Prints what the app's importer makes of a CSV file or a JSON backup, on an empty library.
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { UNITS } from '../src/constants/exercise';
+import { DEFAULT_SETTINGS } from '../src/constants/records';
 import { sumBy } from '../src/importExport/collections';
 import { checkFileSize, decodeFile } from '../src/importExport/decodeFile';
-import { importCsv } from '../src/importExport/importCsv';
+import { planImportInSteps } from '../src/importExport/planImport';
+import { runToCompletion } from '../src/importExport/progress';
+import { EMPTY_DATA } from '../src/storage/documents';
 import { convertWeight } from '../src/training/weights';
+import { groupBy } from '../src/utils/collections';
 
 const USAGE =
   'Usage: npm run -s inspect-import -- FILE [--unit kg|lb] [--date-order day-first|month-first]';
@@ -30,6 +34,9 @@ const REFUSAL_MESSAGES = {
   noSets: ({ skippedRows }) =>
     `The file has no sets.${skippedRows.map(describeSkippedRows).join('')}`,
   tooManySets: ({ maxSetCount }) => `The file has more than ${maxSetCount} sets.`,
+  damagedBackup: ({ path }) => `The backup is damaged: ${path ?? 'its JSON'} is invalid.`,
+  foreignJson: () => 'The JSON file is not a Setlight backup.',
+  newerBackup: ({ formatVersion }) => `The backup has the newer format version ${formatVersion}.`,
   unit: () => 'The file does not state its weight unit. Pass --unit kg or --unit lb.',
   dateOrder: ({ example }) =>
     `The date "${example}" is ambiguous. Pass --date-order day-first or --date-order month-first.`,
@@ -62,22 +69,24 @@ function readText(path) {
   return text;
 }
 
-function summarizePreview(preview) {
-  const { sessions, newExercises, setCountByExerciseId } = preview;
-  const sets = sessions.flatMap((session) => session.exercises).flatMap((entry) => entry.sets);
-  const exerciseNames = new Map(newExercises.map(({ id, name }) => [id, name]));
+function summarizePlan({ kind, data, preview, sessionDates, suggestedRoutine }) {
+  const { sessions, exercises, routineDays } = data;
+  const entries = sessions.flatMap((session) => session.exercises);
+  const entriesByExerciseId = groupBy(entries, (entry) => entry.exerciseId);
+  const sets = entries.flatMap((entry) => entry.sets);
+  const exerciseNames = new Map(exercises.map(({ id, name }) => [id, name]));
   return {
     sessionCount: sessions.length,
     setCount: sets.length,
     warmupSetCount: sets.filter((set) => set.kind === 'warmup').length,
-    ignoredRowCount: preview.ignoredRowCount,
-    skippedRowCount: preview.skippedRowCount,
+    ignoredRowCount: preview.ignoredRowCount ?? 0,
+    skippedRowCount: preview.skippedRowCount ?? 0,
     repCount: sumBy(sets, (set) => set.reps),
     weightSumKg:
       Math.round(sumBy(sets, (set) => convertWeight(set.weight, set.unit, 'kg')) * 100) / 100,
-    firstDate: preview.firstDate,
-    lastDate: preview.lastDate,
-    exercises: newExercises.map((exercise) => ({
+    firstDate: sessionDates[0] ?? null,
+    lastDate: sessionDates.at(-1) ?? null,
+    exercises: exercises.map((exercise) => ({
       name: exercise.name,
       unit: exercise.unit,
       increment: exercise.increment,
@@ -86,13 +95,15 @@ function summarizePreview(preview) {
       loadZones: exercise.loadZones,
       isAssisted: exercise.isAssisted,
       needsReview: exercise.needsReview,
-      setCount: setCountByExerciseId[exercise.id],
+      setCount: sumBy(entriesByExerciseId.get(exercise.id) ?? [], (entry) => entry.sets.length),
     })),
-    routine: preview.suggestedRoutine.map(({ name, items }) => ({
+    routine: (kind === 'backup' ? routineDays : suggestedRoutine).map(({ name, items }) => ({
       name,
-      items: items.map(({ exerciseId, ...item }) => ({
-        exerciseName: exerciseNames.get(exerciseId),
-        ...item,
+      items: items.map((item) => ({
+        exerciseName: exerciseNames.get(item.exerciseId),
+        sets: item.sets,
+        repMin: item.repMin,
+        repMax: item.repMax,
       })),
     })),
   };
@@ -100,9 +111,11 @@ function summarizePreview(preview) {
 
 try {
   const { path, answers } = readArguments();
-  const result = importCsv({ text: readText(path), answers, now: Date.now() });
+  const data = { ...EMPTY_DATA, settings: DEFAULT_SETTINGS };
+  const steps = planImportInSteps({ text: readText(path), data, answers, now: Date.now() });
+  const result = runToCompletion(steps);
   throwIfRefused(result.error ?? result.question);
-  console.log(JSON.stringify(summarizePreview(result.preview), null, 2));
+  console.log(JSON.stringify(summarizePlan(result.plan), null, 2));
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;

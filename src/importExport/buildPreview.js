@@ -35,6 +35,7 @@ export function buildPreview(input) {
     source: input.source,
     firstDate: dates[0],
     lastDate: dates[dates.length - 1],
+    sessionDates: dates,
     sessions: newSessions,
     setCount: sumBy([...setCounts.values()], (count) => count),
     duplicateSessionCount: fileSessions.length - newSessions.length,

@@ -26,6 +26,7 @@ function* planCsvImport({ data, ...input }) {
   const hasChanges = preview.sessions.length > 0 || preview.repairedExercises.length > 0;
   const plan = {
     kind: 'csv',
+    sessionDates: preview.sessionDates,
     preview,
     data: hasChanges ? addPreviewRecords(data, preview) : data,
     hasChanges,
@@ -47,6 +48,7 @@ function* planRestore({ text, data, now }) {
   const { data: mergedData, hasChanges, added, ...preview } = mergeBackup({ data, backup, now });
   const plan = {
     kind: 'backup',
+    sessionDates: backup.data.sessions.map(({ date }) => date).sort(),
     preview,
     data: hasChanges ? mergedData : data,
     hasChanges,
@@ -60,6 +62,7 @@ function* planRestore({ text, data, now }) {
  * Computes what the CSV or JSON `text` would make of the store's `data`, changing nothing. The
  * generator yields its progress, from 0 to 1, and returns `{ question }`, `{ error }` or `{ plan }`:
  * - `kind`: 'csv' or 'backup';
+ * - `sessionDates`: the date of every session in the file, oldest first;
  * - `data`, `hasChanges`: the data after the import, and whether it differs;
  * - `added`: `{ sessionCount, setCount, exerciseCount }`, and more counts for a backup;
  * - `preview`: that of `importCsvInSteps`, or the other fields of `mergeBackup`;

@@ -45,6 +45,7 @@ async function writePlan(store, plan, { includesRoutine, previousSettings }) {
  * `{ kind, added, suggestedDayIds, isSaved, before, after }`.
  */
 export async function applyImport(store, plan, options = {}) {
+  if (options.signal?.aborted) return null;
   if (!isPlanCurrent(store, plan)) {
     const result = await previewImport(store, plan.request, options);
     return result?.plan ? applyImport(store, result.plan, options) : result;
@@ -54,7 +55,7 @@ export async function applyImport(store, plan, options = {}) {
     const previousSettings = store.getState().settings;
     store.setState({ settings: plan.data.settings });
     await store.repository.flush();
-    return applyImport(store, plan, { ...options, previousSettings });
+    return applyImport(store, plan, { previousSettings });
   }
   return { receipt: await writePlan(store, plan, options) };
 }

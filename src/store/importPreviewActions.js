@@ -49,7 +49,11 @@ function* previewInSteps(store, request) {
   if (!result.plan) return result;
 
   const { plan } = result;
-  const checkSteps = checkStorageInSteps({ previousData: baseData, data: plan.data, storageStatus });
+  const checkSteps = checkStorageInSteps({
+    previousData: baseData,
+    data: plan.data,
+    storageStatus,
+  });
   const refusal = yield* scaleProgress(checkSteps, CHECK_PROGRESS_RANGE);
   if (refusal) return refusal;
 

@@ -1,6 +1,6 @@
 const SLICE_DURATION_MS = 24;
 
-function yieldToUi() {
+export function yieldToUi() {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
@@ -9,13 +9,13 @@ function yieldToUi() {
  * them. Resolves to its result, or to null once `signal` is aborted.
  */
 export async function runInSlices(steps, { onProgress, signal } = {}) {
-  for (;;) {
-    await yieldToUi();
-    if (signal?.aborted) return null;
+  while (!signal?.aborted) {
     const deadline = performance.now() + SLICE_DURATION_MS;
     let step = steps.next();
     while (!step.done && performance.now() < deadline) step = steps.next();
     if (step.done) return step.value;
     onProgress?.(step.value);
+    await yieldToUi();
   }
+  return null;
 }

@@ -3,6 +3,9 @@ import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { exportBackup } from '../../src/importExport/backup/exportBackup';
+import { buildData, buildSession } from '../support/builders';
+
 let directory;
 
 beforeEach(() => {
@@ -23,6 +26,15 @@ test("summarizes a file in the caller's directory", () => {
   const summary = JSON.parse(runInspectImport('log.csv', '--unit', 'lb').stdout);
 
   expect(summary).toMatchObject({ sessionCount: 1, setCount: 1, repCount: 5, weightSumKg: 45.36 });
+});
+
+test('summarizes a JSON backup with its own routine', () => {
+  const data = buildData({ sessions: [buildSession({ sets: '60×10,9,8' })] });
+  writeFileSync(join(directory, 'backup.json'), exportBackup(data, '2027-01-11T18:00:00.000Z'));
+
+  const summary = JSON.parse(runInspectImport('backup.json').stdout);
+
+  expect(summary).toMatchObject({ setCount: 3, repCount: 27, routine: [{ name: 'Upper A' }] });
 });
 
 test('names the flag that answers a question', () => {

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useFormat } from '../../i18n/useFormat';
+import { describeError } from './describeError';
+import { SkippedRows } from './SkippedRows';
+import { StepScreen } from './StepScreen';
+
+export function ErrorStep({ error, fileName, onChooseFile, onRetry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const action =
+    error.code === 'storageUnreadable'
+      ? { label: t('common.action.retry'), onPress: onRetry }
+      : { label: t('import.chooseAnotherFile'), onPress: onChooseFile };
+
+  return (
+    <StepScreen fileName={fileName} footer={<Button {...action} />}>
+      <EmptyState illustration="error" {...describeError(error, t, format)} />
+      <SkippedRows skippedRows={error.params.skippedRows ?? []} />
+    </StepScreen>
+  );
+}

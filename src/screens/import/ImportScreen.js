@@ -1,0 +1,31 @@
+import { ErrorStep } from './ErrorStep';
+import { PreviewStep } from './PreviewStep';
+import { ProgressStep } from './ProgressStep';
+import { QuestionStep } from './QuestionStep';
+import { ResultStep } from './ResultStep';
+import { StartStep } from './StartStep';
+import { useImportFlow } from './useImportFlow';
+
+/** `DayCard` is the component that edits a routine day. */
+export function ImportScreen({ DayCard }) {
+  const { step, fileName, ...flow } = useImportFlow();
+  const fileProps = { fileName, onChooseFile: flow.chooseFile };
+
+  if (step === null) return <StartStep onChooseFile={flow.chooseFile} />;
+  if (step.task) return <ProgressStep {...step} fileName={fileName} />;
+  if (step.error) return <ErrorStep {...step} {...fileProps} onRetry={flow.retryPreview} />;
+  if (step.question) {
+    return <QuestionStep {...step} fileName={fileName} onAnswer={flow.answerQuestion} />;
+  }
+  if (step.plan) {
+    return (
+      <PreviewStep
+        {...step}
+        {...fileProps}
+        onApply={flow.applyPlan}
+        onResetAnswers={flow.resetAnswers}
+      />
+    );
+  }
+  return <ResultStep {...step} fileName={fileName} DayCard={DayCard} onUndo={flow.undoReceipt} />;
+}

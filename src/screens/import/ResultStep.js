@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconBadge } from '../../components/IconBadge';
+import { ListRow } from '../../components/ListRow';
+import { useConfirm } from '../../components/useConfirm';
+import { useScrollProps } from '../../components/useScrollProps';
+import { selectExercisesToReview } from '../../store/importSelectors';
+import { useSelector } from '../../store/StoreContext';
+import { AddedCounts } from './AddedCounts';
+import { ResultRoutine } from './ResultRoutine';
+import { ResultStatus } from './ResultStatus';
+import { StepScreen } from './StepScreen';
+
+export function ResultStep({ receipt, fileName, DayCard, onUndo }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const scrollProps = useScrollProps();
+  const scrollRef = useAnimatedRef();
+  const reviewCount = useSelector(selectExercisesToReview).length;
+
+  function openToday() {
+    navigation.popToTop();
+    navigation.navigate('TodayTab', { screen: 'Today', pop: true });
+  }
+
+  async function handleUndo() {
+    const isConfirmed = await confirm({
+      title: t('import.undo.title'),
+      message: t('import.undo.message'),
+      confirmLabel: t('import.undo.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onUndo();
+  }
+
+  return (
+    <StepScreen
+      fileName={fileName}
+      trailing={<Button label={t('common.action.undo')} variant="link" onPress={handleUndo} />}
+      footer={<Button label={t('import.result.openToday')} onPress={openToday} />}
+      isScrollable={false}
+    >
+      <Animated.ScrollView ref={scrollRef} {...scrollProps}>
+        <ResultStatus receipt={receipt} />
+        {Object.values(receipt.added).some((count) => count > 0) && (
+          <AddedCounts added={receipt.added} />
+        )}
+        {reviewCount > 0 && (
+          <Card isList tone="yellow">
+            <ListRow
+              leading={<IconBadge icon="help" tone="yellow" size={36} />}
+              title={t('import.review.count', { count: reviewCount })}
+              subtitle={t('import.review.optional')}
+              onPress={() => navigation.navigate('ExerciseReview')}
+            />
+          </Card>
+        )}
+        <ResultRoutine
+          isSuggested={receipt.suggestedDayIds.length > 0}
+          DayCard={DayCard}
+          scrollRef={scrollRef}
+        />
+      </Animated.ScrollView>
+    </StepScreen>
+  );
+}
