@@ -4,10 +4,9 @@ import { addDays, addItems, renameDay } from '../../src/store/routineActions';
 import { selectData } from '../../src/store/selectors';
 import { startSession } from '../../src/store/sessionActions';
 import { updateSettings } from '../../src/store/settingsActions';
-import { buildCheckIn, buildData, buildSession } from '../support/builders';
+import { buildCheckIn, buildData, buildSession, buildTwoExerciseData } from '../support/builders';
 import { buildBackupText, buildEmptyData, importText, PUSH_PULL_CSV } from '../support/importFiles';
 import {
-  buildTwoExerciseData,
   getActiveSession,
   getCard,
   logSet,

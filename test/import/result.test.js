@@ -1,0 +1,85 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCsvRows, PUSH_PULL_CSV } from '../support/importFiles';
+import { importFile, pickFile, pressWhenShown } from './importDriver';
+
+const UNKNOWN_EXERCISES_CSV = [
+  PUSH_PULL_CSV,
+  ...buildCsvRows('2026-06-01', 'Odd', 'Zorbing', 20, 8),
+  ...buildCsvRows('2026-06-01', 'Odd', 'Big Bertha', 20, 8),
+  ...buildCsvRows('2026-06-08', 'Odd', 'Big Bertha', 20, 8),
+].join('\n');
+
+test('leads from Settings to Today with the due day planned', async () => {
+  await importFile(PUSH_PULL_CSV);
+
+  await pressWhenShown('Go to Today');
+
+  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Push' })).toBeOnTheScreen();
+});
+
+test('saves no routine when the lifter turns the offer off', async () => {
+  const { storage } = await pickFile({ text: PUSH_PULL_CSV });
+  await fireEvent.press(await screen.findByRole('switch', { name: 'Build my 2-day routine' }));
+
+  await pressWhenShown('Import');
+
+  expect(await screen.findByText(/^Create a routine and/)).toBeOnTheScreen();
+  expect(storage.entries.has('routineDays')).toBe(false);
+});
+
+test('dropping the due day makes the next one due', async () => {
+  await importFile(PUSH_PULL_CSV);
+
+  await pressWhenShown('Options for Push');
+  await pressWhenShown(/^Delete day/);
+
+  expect(screen.getByText(/^Up next: Pull/)).toBeOnTheScreen();
+});
+
+test('Undo removes everything that the import stored', async () => {
+  const { storage } = await importFile(PUSH_PULL_CSV);
+
+  await pressWhenShown('Undo');
+  await pressWhenShown('Undo import');
+
+  expect(await screen.findByText('Import undone')).toBeOnTheScreen();
+  expect([...storage.entries.keys()]).toEqual(['settings']);
+});
+
+test('claims success only once a failed write is retried', async () => {
+  const { storage } = await pickFile({ text: PUSH_PULL_CSV });
+  storage.failWrites();
+  await pressWhenShown('Import');
+  await screen.findByText('Not saved yet');
+  expect(screen.queryByText('History imported')).toBeNull();
+  storage.clearFailures();
+
+  await pressWhenShown('Try again');
+
+  expect(await screen.findByText('History imported')).toBeOnTheScreen();
+});
+
+describe('the review list', () => {
+  beforeEach(async () => {
+    await importFile(UNKNOWN_EXERCISES_CSV);
+    await pressWhenShown(/^2 exercises to review/);
+  });
+
+  test('has the most used exercise first', () => {
+    const [first, second] = screen.getAllByRole('button', { name: /, \d sessions?$/ });
+
+    expect(first).toHaveAccessibleName('Big Bertha, 2 sessions');
+    expect(second).toHaveAccessibleName('Zorbing, 1 session');
+  });
+
+  test('loses an exercise once it has a muscle', async () => {
+    await pressWhenShown('Big Bertha, 2 sessions');
+    await fireEvent.press(screen.getByRole('radio', { name: 'Quads' }));
+
+    await pressWhenShown('Save');
+
+    expect(await screen.findByText('1 left')).toBeOnTheScreen();
+  });
+});
