@@ -142,3 +142,11 @@ test.each([
 ])('suggests the usual sets and range for %s', (_name, sets, expected) => {
   expect(suggestItem(sets)).toMatchObject(expected);
 });
+
+test('suggests 1–5 reps for single push-ups, so that they earn no added weight', () => {
+  const rows = ['2025-05-19,Push Up,0,1', '2025-05-26,Push Up,0,1'];
+
+  const { suggestedRoutine } = previewLines(['Date,Exercise,Weight (kg),Reps', ...rows]);
+
+  expect(suggestedRoutine[0].items[0]).toMatchObject({ repMin: 1, repMax: 5 });
+});

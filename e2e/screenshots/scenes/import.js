@@ -65,13 +65,15 @@ const applySteps = [tapButton('import.preview.import'), waitForText('import.resu
 const resultSteps = [...previewSteps, ...applySteps];
 const reviewSteps = [...resultSteps, tapButton('import.review.count', { count: 2 })];
 
-/** Holds the progress on screen by never running the timer of a later slice. */
-async function pauseAfterFirstSlice({ page }) {
+/** Holds the progress on screen: past 30%, the timer of the next slice never runs. */
+async function pauseProgress({ page }) {
   await page.evaluate(() => {
-    const { setTimeout } = window;
-    const hasProgress = () =>
-      Number(document.querySelector('[role=progressbar]')?.ariaValueNow) > 0;
-    window.setTimeout = (run, delay) => (delay === 0 && hasProgress() ? 0 : setTimeout(run, delay));
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply(setTimeout, _target, args) {
+        const progress = Number(document.querySelector('[role=progressbar]')?.ariaValueNow);
+        return args[1] === 0 && progress > 30 ? 0 : setTimeout(...args);
+      },
+    });
   });
 }
 
@@ -90,11 +92,7 @@ export const scenes = [
   { name: 'start', steps: [tapButton('import.title')] },
   {
     name: 'progress',
-    steps: [
-      pauseAfterFirstSlice,
-      pickFile(buildLargeCsv),
-      waitForText('import.progress.reading.title'),
-    ],
+    steps: [pauseProgress, pickFile(buildLargeCsv), waitForText('import.progress.reading.title')],
   },
   { name: 'question-date', steps: [pickFile(AMBIGUOUS_TEXT)] },
   {

@@ -17,6 +17,9 @@ const TRIMMED_SHARES = [0.15, 0.25, 0.35];
 const RANGE_WIDTH = { min: 2, max: 5 };
 const MAX_FIXED_REPS = 5;
 
+// Below this top of the range, a beginner's single push-up would earn added weight.
+const MIN_UNLOADED_REP_MAX = 5;
+
 function getPercentile(values, fraction) {
   const sortedValues = [...values].sort((first, second) => first - second);
   return sortedValues[Math.round((sortedValues.length - 1) * fraction)];
@@ -54,10 +57,14 @@ function suggestItem(exercise, entries) {
     .filter((sets) => sets.length > 0);
   if (setLists.length === 0) return null;
   const setCounts = setLists.map((sets) => sets.length);
+  const workSets = setLists.flat();
+  const { repMin, repMax } = suggestRepRange(workSets.map((set) => set.reps));
+  const isUnloaded = workSets.every((set) => set.weight === 0);
   return {
     exerciseId: exercise.id,
     sets: clampToLimit(getPercentile(setCounts, 0.5), LIMITS.sets),
-    ...suggestRepRange(setLists.flat().map((set) => set.reps)),
+    repMin,
+    repMax: isUnloaded ? Math.max(repMax, MIN_UNLOADED_REP_MAX) : repMax,
   };
 }
 

@@ -58,7 +58,7 @@ export function QuestionStep({ question, fileName, onAnswer }) {
         <AppText variant="cardTitle" role="heading" align="center">
           {t(`import.question.${code}.title`)}
         </AppText>
-        <AppText color="textSubtle" align="center">
+        <AppText color="textSubtle" align="center" style={styles.message}>
           {t(`import.question.${code}.message`, params)}
         </AppText>
       </View>
@@ -70,6 +70,7 @@ export function QuestionStep({ question, fileName, onAnswer }) {
 function createStyles({ spacing }) {
   return {
     question: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+    message: { maxWidth: 300 },
     choice: { flexDirection: 'row', alignItems: 'center' },
     choiceTexts: { flex: 1, gap: 2 },
   };

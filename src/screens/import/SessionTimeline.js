@@ -6,10 +6,10 @@ import { useFormat } from '../../i18n/useFormat';
 import { countSessionsByPeriod } from '../../importExport/countSessionsByPeriod';
 import { useStyles } from '../../theme/ThemeContext';
 
-const MIN_BAR_COUNT = 4;
+const MIN_BAR_COUNT = 8;
 const MAX_BAR_COUNT = 36;
 const MIN_BAR_HEIGHT = 3;
-const MAX_BAR_HEIGHT = 44;
+const MAX_BAR_HEIGHT = 36;
 
 /** The range of `dates` (oldest first, at least one), under bars that show how often they fall. */
 export function SessionTimeline({ dates }) {
@@ -51,8 +51,8 @@ export function SessionTimeline({ dates }) {
 function createStyles({ colors, spacing }) {
   return {
     timeline: { gap: spacing.xs },
-    bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
-    bar: { flex: 1, borderRadius: 3, backgroundColor: colors.actionText },
+    bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: 3 },
+    bar: { flex: 1, maxWidth: 14, borderRadius: 3, backgroundColor: colors.actionText },
     emptyBar: { backgroundColor: colors.outline },
     dates: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   };
