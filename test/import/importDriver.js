@@ -1,13 +1,13 @@
 // Drives the import screens through the UI, in English.
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildEmptyData } from '../support/importFiles';
 import { renderApp } from '../support/renderApp';
 
-/** Waits for the button, since every step of an import ends asynchronously. */
+/** Uses `userEvent`, because `fireEvent` awaits the handler, which waits for a fake timer. */
 export async function pressWhenShown(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }, { timeout: 10_000 }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Opens Import from Settings and picks `file`, the options of `queueFile`. Returns the services. */

@@ -39,7 +39,7 @@ describe('reading a file', () => {
     ['read', { size: 1, readBytes: async () => Uint8Array.of(65) }],
     ['refused', { size: Infinity }],
     ['unreadable', { size: 1, readBytes: () => Promise.reject(new Error('EIO')) }],
-  ])('the cached copy of a %s file is deleted', async (_outcome, file) => {
+  ])('the cached copy of a file that is %s is deleted', async (_outcome, file) => {
     const store = await startEmptyStore();
     const deleteCachedFiles = jest.spyOn(store.services.files, 'deleteCachedFiles');
 

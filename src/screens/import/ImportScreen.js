@@ -27,5 +27,5 @@ export function ImportScreen({ DayCard }) {
       />
     );
   }
-  return <ResultStep {...step} fileName={fileName} DayCard={DayCard} onUndo={flow.undoReceipt} />;
+  return <ResultStep {...step} DayCard={DayCard} onUndo={flow.undoReceipt} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
 import { selectRoutineDays } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
@@ -19,12 +20,14 @@ export function ResultRoutine({ isSuggested, DayCard, scrollRef }) {
 
   if (days.length === 0) {
     return (
-      <Button
-        label={t('today.empty.createRoutine')}
-        icon="add"
-        variant="secondary"
-        onPress={() => navigation.navigate('CreateRoutine')}
-      />
+      <EmptyState illustration="routine" title={t('import.routine.missing')}>
+        <Button
+          label={t('today.empty.createRoutine')}
+          icon="add"
+          variant="secondary"
+          onPress={() => navigation.navigate('CreateRoutine')}
+        />
+      </EmptyState>
     );
   }
 

@@ -15,7 +15,7 @@ import { ResultRoutine } from './ResultRoutine';
 import { ResultStatus } from './ResultStatus';
 import { StepScreen } from './StepScreen';
 
-export function ResultStep({ receipt, fileName, DayCard, onUndo }) {
+export function ResultStep({ receipt, DayCard, onUndo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -40,7 +40,7 @@ export function ResultStep({ receipt, fileName, DayCard, onUndo }) {
 
   return (
     <StepScreen
-      fileName={fileName}
+      title={t('import.result.title')}
       trailing={<Button label={t('common.action.undo')} variant="link" onPress={handleUndo} />}
       footer={<Button label={t('import.result.openToday')} onPress={openToday} />}
       isScrollable={false}
