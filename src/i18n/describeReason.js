@@ -1,7 +1,9 @@
+const JUMP_CODES = ['jump', 'jumpAccepted', 'jumpKept'];
+
 function getMessageName({ code, params }, exercise) {
-  if (code !== 'jump') return code;
-  if (exercise.isAssisted) return 'jumpAssisted';
-  return params.weight === 0 ? 'jumpUnloaded' : 'jump';
+  if (!JUMP_CODES.includes(code)) return code;
+  if (exercise.isAssisted) return `${code}Assisted`;
+  return params.weight === 0 ? `${code}Unloaded` : code;
 }
 
 /** "Lower back, Knee" */

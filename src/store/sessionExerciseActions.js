@@ -1,6 +1,11 @@
 import { DEFAULT_ITEM } from '../constants/records';
 import { createSessionExercise } from '../training/session/applyPlan';
-import { getNextExercise, hasWorkingSet } from '../training/session/progress';
+import {
+  getNextExercise,
+  getPendingRows,
+  hasWorkingSet,
+  isSameSlot,
+} from '../training/session/progress';
 import { markTrainingLight } from '../training/session/rows';
 import { assignOrder, updateById } from '../utils/collections';
 import {
@@ -10,7 +15,7 @@ import {
   updateActiveSession,
   withExercise,
 } from './activeSession';
-import { selectRoutineItems } from './selectors';
+import { selectActiveSession, selectRoutineItems } from './selectors';
 import { createSubstitute } from './substitutes';
 
 function toSkipped(sessionExercise) {
@@ -51,19 +56,13 @@ export function skipExercise(store, sessionExerciseId) {
   }));
 }
 
-export function resumeExercise(store, sessionExerciseId) {
-  updateActiveExercise(store, sessionExerciseId, (current, _exercise, state) =>
-    toResumed(state, current),
-  );
-}
-
 /** Swaps in `exerciseId`. Confirmed sets stay under the replaced exercise. */
 export function swapExercise(store, sessionExerciseId, exerciseId) {
   updateActiveSession(store, (session, state) => {
     const replaced = session.exercises.find(({ id }) => id === sessionExerciseId);
-    if (!replaced) return session;
+    if (!replaced || replaced.exerciseId === exerciseId) return session;
     const earlier = session.exercises.find(
-      (other) => other.exerciseId === exerciseId && other.routineItemId === replaced.routineItemId,
+      (other) => other.exerciseId === exerciseId && isSameSlot(other, replaced),
     );
     const substitute = earlier
       ? toResumed(state, earlier)
@@ -81,15 +80,44 @@ export function swapExercise(store, sessionExerciseId, exerciseId) {
   });
 }
 
-/** Adds an exercise to this session only, with the sets and range it has in the routine, if any. */
+/** Takes up a skipped exercise. One that was swapped out takes its slot back from the substitute. */
+export function resumeExercise(store, sessionExerciseId) {
+  const session = selectActiveSession(store.getState());
+  const resumed = session?.exercises.find(({ id }) => id === sessionExerciseId);
+  if (!resumed) return;
+  const substitute = session.exercises.find(
+    (other) =>
+      other.exerciseId !== resumed.exerciseId &&
+      isSameSlot(other, resumed) &&
+      other.status !== 'skipped' &&
+      getPendingRows(other).length > 0,
+  );
+  if (substitute) {
+    swapExercise(store, substitute.id, resumed.exerciseId);
+    return;
+  }
+  updateActiveExercise(store, sessionExerciseId, (current, _exercise, state) =>
+    toResumed(state, current),
+  );
+}
+
+/**
+ * Adds an exercise to this session only. One from another routine day is trained as its item, so
+ * it reads and moves that item's baseline.
+ */
 export function addExerciseForToday(store, exerciseId) {
   updateActiveSession(store, (session, state) => {
     const routineItem = selectRoutineItems(state).find((item) => item.exerciseId === exerciseId);
+    const isItemAvailable =
+      routineItem !== undefined &&
+      !session.exercises.some(
+        (other) => other.exerciseId === exerciseId || other.routineItemId === routineItem.id,
+      );
     const unplanned = createSessionExercise({
       sessionId: session.id,
       exerciseId,
-      routineItemId: null,
-      item: { ...(routineItem ?? DEFAULT_ITEM), startWeight: null },
+      routineItemId: isItemAvailable ? routineItem.id : null,
+      item: isItemAvailable ? routineItem : { ...(routineItem ?? DEFAULT_ITEM), startWeight: null },
       order: session.exercises.length,
     });
     return {

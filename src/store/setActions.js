@@ -66,11 +66,8 @@ export function confirmSet(store, { sessionExerciseId, rowId }) {
 
   const now = store.services.clock.now();
   updateActiveSession(store, (session, state) => {
-    const keepsWeight = row.kind === 'working' && isJumpPending(current);
-    const answered = keepsWeight
-      ? replanExercise(state, { ...current, isJumpAnswered: true })
-      : current;
-    const confirmed = confirmRow(answered, rowId, toIsoString(now));
+    const logged = confirmRow(current, rowId, toIsoString(now));
+    const confirmed = isJumpPending(current) ? replanExercise(state, logged) : logged;
     const updated = withExercise(session, sessionExerciseId, () => confirmed);
     return startRest(advanceFrom(updated, confirmed), confirmed, now);
   });

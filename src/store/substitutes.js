@@ -1,6 +1,7 @@
 import { getAlternatives } from '../training/alternatives';
 import { getExerciseSessions } from '../training/history';
 import { createSessionExercise } from '../training/session/applyPlan';
+import { getOriginalId } from '../training/session/progress';
 import { replanExercise } from './activeSession';
 import { selectExercisesById, selectHistory, selectRoutineItems } from './selectors';
 import { selectReadiness } from './todaySelectors';
@@ -8,7 +9,7 @@ import { selectReadiness } from './todaySelectors';
 /** Returns what would take the slot of `replaced` if it were swapped for `exerciseId`. */
 export function createSubstitute(state, replaced, exerciseId) {
   const { sessionId, routineItemId, order } = replaced;
-  const originalId = replaced.substitutedFromId ?? replaced.exerciseId;
+  const originalId = getOriginalId(replaced);
   const routineItem = selectRoutineItems(state).find(({ id }) => id === routineItemId);
   const unplanned = createSessionExercise({
     sessionId,

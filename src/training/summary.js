@@ -1,6 +1,6 @@
-import { canBeBaseline, getCountedRows } from './baseline';
+import { canBeBaseline, getCountedRows, isCountable } from './baseline';
 import { getExerciseSessions } from './history';
-import { hasTakenJump } from './jump';
+import { getTopWeight, hasTakenJump } from './jump';
 import { planFromHistory } from './planFromHistory';
 import { PREVIEW_CHECK_IN } from './readiness';
 import { compareLoads, compareSets, getTopSet } from './records';
@@ -16,11 +16,16 @@ function getBestSet(sessions, exercise) {
   return getTopSet(exerciseSets, exercise);
 }
 
-/** Returns the reps gained over `lastRows`, comparing set by set where the weight is equal. */
-function getRepGain(rows, lastRows) {
-  return rows.reduce((gain, row, index) => {
-    const lastRow = lastRows[index];
-    return lastRow?.weight === row.weight ? gain + row.reps - lastRow.reps : gain;
+/**
+ * Returns the reps gained over `lastRows`, comparing set by set where the weight is equal.
+ * A set that was left out or done with an easier load loses all of last time's reps.
+ */
+function getRepGain(rows, lastRows, exercise) {
+  return lastRows.reduce((gain, lastRow, index) => {
+    const row = rows[index];
+    if (row?.weight === lastRow.weight) return gain + row.reps - lastRow.reps;
+    const isHarder = row !== undefined && getTopWeight([row, lastRow], exercise) === row.weight;
+    return isHarder ? gain : gain - lastRow.reps;
   }, 0);
 }
 
@@ -30,7 +35,11 @@ function getLiftHighlight({ sessionExercise, exercise, earlierSessions, repGain 
   if (!bestSet) return { type: 'firstPerformance', set };
 
   const isHeaviest = compareLoads(set, bestSet, exercise) > 0;
-  if (hasTakenJump(sessionExercise)) return { type: 'jumpTaken', set, isRecord: isHeaviest };
+  if (hasTakenJump(sessionExercise)) {
+    const jumpSet = getTopSet(sessionExercise.sets.filter(isCountable), exercise);
+    const isJumpRecord = isHeaviest && compareLoads(jumpSet, set, exercise) === 0;
+    return { type: 'jumpTaken', set: jumpSet, isRecord: isJumpRecord };
+  }
   if (isHeaviest) return { type: 'weightRecord', set };
   const isRecord = compareSets(set, bestSet, exercise) > 0;
   if (repGain > 0) return { type: 'repsGained', set, repCount: repGain, isRecord };
@@ -69,7 +78,8 @@ function getExerciseHighlights({ history, session, sessionExercise, exercise }) 
 
   const isBaseline = canBeBaseline(sessionExercise);
   const rows = getCountedRows({ ...sessionExercise, source: session.source }, item, exercise);
-  const repGain = getRepGain(rows, planAfter(earlierSessions).lastRows);
+  const lastRows = planAfter(earlierSessions).lastRows.slice(0, item.sets);
+  const repGain = getRepGain(rows, lastRows, exercise);
   const highlights = [
     isBaseline && getLiftHighlight({ sessionExercise, exercise, earlierSessions, repGain }),
     getNextTimeHighlight(planAfter([session, ...earlierSessions]), isBaseline),

@@ -2,7 +2,7 @@ import { createHistory } from '../../src/training/history';
 import { getSessionVolume } from '../../src/training/records';
 import { getSessionHighlights } from '../../src/training/summary';
 import { indexById } from '../../src/utils/collections';
-import { buildData, buildExercise, buildSession } from '../support/builders';
+import { buildData, buildExercise, buildSession, parseRows } from '../support/builders';
 
 const JUMP_OFFER = {
   jumpOffered: true,
@@ -35,6 +35,21 @@ test('reports the reps gained and the jump earned', () => {
     { type: 'repsGained', repCount: 3 },
     { type: 'jumpEarned', weight: 62.5 },
   ]);
+});
+
+test('names the weight of the jump, not that of a heavier added set', () => {
+  const sets = [...parseRows('62.5×8,8,8'), { weight: 70, reps: 2, isExtra: true }];
+
+  expect(getHighlights('60×12,12,12', { sets, ...JUMP_OFFER })).toMatchObject([
+    { type: 'jumpTaken', set: { weight: 62.5 }, isRecord: false },
+  ]);
+});
+
+test.each([
+  ['left out', '60×10,10'],
+  ['lighter', '60×10,10 50×8'],
+])('reports no reps gained when the last set was %s', (_description, sets) => {
+  expect(getHighlights('60×10,9,8', { sets })).toEqual([]);
 });
 
 test('promises no jump after a very heavy session', () => {

@@ -36,8 +36,11 @@ export function ActiveSessionDetails() {
 /** Returns null while the numbers or the reason of the plan say more than the status. */
 function getStatusPill(sessionExercise, isSwapped, t) {
   const { status, sets, rows } = sessionExercise;
-  if (isSwapped) return { icon: 'swap-horizontal', label: t('today.active.swapped') };
-  if (status === 'skipped') return { icon: 'play-skip-forward', label: t('today.active.skipped') };
+  if (status === 'skipped') {
+    return isSwapped
+      ? { icon: 'swap-horizontal', label: t('today.active.swapped') }
+      : { icon: 'play-skip-forward', label: t('today.active.skipped') };
+  }
   if (sets.length === 0 || status === 'setAside') return null;
   if (getPendingRows(sessionExercise).length === 0) {
     return { tone: 'green', icon: 'checkmark', label: t('today.active.done') };

@@ -1,6 +1,8 @@
 import { createId } from '../../utils/createId';
+import { isCountable } from '../baseline';
+import { compareSets } from '../records';
 import { convertToExerciseUnit } from '../weights';
-import { findSet, hasWorkingSet } from './progress';
+import { findSet, isJumpOpen } from './progress';
 
 /** Chooses among the variants of `plan` by what the lifter has answered on the card. */
 function chooseVariant(sessionExercise, plan) {
@@ -10,7 +12,7 @@ function chooseVariant(sessionExercise, plan) {
     return { status: 'light', rows: plan.trainLightRows, reason: lightReason };
   }
   if (plan.isSetAside) return { status: 'setAside', rows: plan.rows, reason };
-  if (!plan.jumpRows || !sessionExercise.isJumpAnswered) {
+  if (!plan.jumpRows || isJumpOpen(sessionExercise)) {
     return { status: 'planned', rows: plan.rows, reason };
   }
   return sessionExercise.jumpAccepted
@@ -18,14 +20,23 @@ function chooseVariant(sessionExercise, plan) {
     : { status: 'planned', rows: plan.rows, reason: { ...reason, code: 'jumpKept' } };
 }
 
-/** Rewrites only the values whose target changed, so the lifter's other edits survive. */
-function retargetRow(row, oldTarget, newTarget, exercise) {
-  const keptWeight = row.weight === null ? null : convertToExerciseUnit(row, exercise);
+/**
+ * Rewrites only the values whose target changed, so the lifter's other edits survive. An added
+ * working row follows the last target, and a warm-up follows none.
+ */
+function retargetRow(row, { oldTargets, targets, exercise }) {
+  const convertWeight = ({ weight }) =>
+    weight === null ? null : convertToExerciseUnit({ weight, unit: row.unit }, exercise);
+  const convertedRow = { ...row, unit: exercise.unit, weight: convertWeight(row) };
+  const oldTarget = oldTargets.at(row.targetIndex ?? -1);
+  if (row.kind === 'warmup' || !oldTarget) return convertedRow;
+
+  const { weight, reps } = targets.at(row.targetIndex ?? -1);
+  const isWeightKept = weight === null || weight === convertWeight(oldTarget);
   return {
-    ...row,
-    unit: exercise.unit,
-    weight: oldTarget?.weight === newTarget?.weight ? keptWeight : (newTarget.weight ?? keptWeight),
-    reps: oldTarget?.reps === newTarget?.reps ? row.reps : newTarget.reps,
+    ...convertedRow,
+    weight: isWeightKept ? convertedRow.weight : weight,
+    reps: reps === oldTarget.reps ? row.reps : reps,
   };
 }
 
@@ -35,7 +46,7 @@ function retargetRows(sessionExercise, targets, exercise) {
     if (findSet(sessionExercise, row.id)) return [row];
     const { targetIndex } = row;
     if (targetIndex !== null && targetIndex >= targets.length) return [];
-    return [retargetRow(row, oldTargets[targetIndex], targets[targetIndex], exercise)];
+    return [retargetRow(row, { oldTargets, targets, exercise })];
   });
   const addedRows = targets
     .map((target, targetIndex) => ({ ...target, targetIndex }))
@@ -45,11 +56,19 @@ function retargetRows(sessionExercise, targets, exercise) {
   return [...keptRows, ...addedRows];
 }
 
+/** True when a counted set is below last time's, or below today's target without a last time. */
+function hasLoweredSet(sessionExercise, plan, exercise) {
+  const usualRows = plan.lastRows.length > 0 ? plan.lastRows : plan.rows;
+  return sessionExercise.sets.filter(isCountable).some((set, index) => {
+    const { weight, reps } = usualRows[index] ?? usualRows.at(-1);
+    return weight === null || compareSets(set, { weight, reps, unit: exercise.unit }, exercise) < 0;
+  });
+}
+
 /** Returns `sessionExercise` with its unconfirmed rows following `plan`. Sets are never changed. */
 export function applyPlan(sessionExercise, plan, exercise) {
   const { status, rows: targets, reason } = chooseVariant(sessionExercise, plan);
-  const hasReducedSet = sessionExercise.isReduced && hasWorkingSet(sessionExercise);
-  const jumpOffered = plan.jumpRows !== null;
+  const hasReducedSet = sessionExercise.isReduced && hasLoweredSet(sessionExercise, plan, exercise);
   return {
     ...sessionExercise,
     status,
@@ -59,8 +78,7 @@ export function applyPlan(sessionExercise, plan, exercise) {
     plannedSets: targets.length,
     targetReps: targets[0].reps,
     suggestedWeight: targets[0].weight,
-    jumpOffered,
-    jumpAccepted: jumpOffered && sessionExercise.jumpAccepted,
+    jumpOffered: plan.jumpRows !== null,
     isReduced: plan.isReduced || status === 'light' || hasReducedSet,
   };
 }

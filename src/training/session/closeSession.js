@@ -23,6 +23,7 @@ function closeExercise(session, sessionExercise) {
   return {
     ...kept,
     status: getClosedStatus(sessionExercise),
+    jumpAccepted: sessionExercise.jumpOffered && sessionExercise.jumpAccepted,
     isReduced: sessionExercise.isReduced || isCutShort(session, sessionExercise),
   };
 }

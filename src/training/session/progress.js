@@ -18,8 +18,13 @@ export function isTrainable(sessionExercise) {
   return (status === 'planned' || status === 'light') && getPendingRows(sessionExercise).length > 0;
 }
 
+/** True until the lifter answers a jump. A working set logged without an answer means Keep. */
+export function isJumpOpen(sessionExercise) {
+  return !sessionExercise.isJumpAnswered && !hasWorkingSet(sessionExercise);
+}
+
 export function isJumpPending(sessionExercise) {
-  return sessionExercise.jumpOffered && !sessionExercise.isJumpAnswered;
+  return sessionExercise.jumpOffered && isJumpOpen(sessionExercise);
 }
 
 /** Returns the 1-based number of a row or set among those of its kind in `rows`. */
@@ -62,14 +67,23 @@ export function getRemainingSetCount(session) {
   return session.exercises.filter(isTrainable).flatMap(getPendingRows).length;
 }
 
-/** Returns the exercise of `session` that was swapped in for `sessionExercise`, or null. */
+/** Returns the id of the exercise that was planned in the slot of `sessionExercise`. */
+export function getOriginalId({ substitutedFromId, exerciseId }) {
+  return substitutedFromId ?? exerciseId;
+}
+
+/** True when `a` and `b` are the original or substitutes of one slot of a session. */
+export function isSameSlot(a, b) {
+  return a.routineItemId === b.routineItemId && getOriginalId(a) === getOriginalId(b);
+}
+
+/** Returns what was swapped in for `sessionExercise`, the original after a swap back, or null. */
 export function findSubstitute(session, sessionExercise) {
-  const originalId = sessionExercise.substitutedFromId ?? sessionExercise.exerciseId;
   const substitute = session.exercises.find(
     (other) =>
       other.order > sessionExercise.order &&
-      other.routineItemId === sessionExercise.routineItemId &&
-      other.substitutedFromId === originalId,
+      other.exerciseId !== sessionExercise.exerciseId &&
+      isSameSlot(other, sessionExercise),
   );
   return substitute ?? null;
 }
