@@ -29,6 +29,14 @@ test('saves no routine when the lifter turns the offer off', async () => {
   expect(JSON.parse(storage.entries.get('routineDays')).records).toEqual([]);
 });
 
+test('leads to Create routine when no workout repeats', async () => {
+  await importFile('Date,Exercise,Weight (kg),Reps\n2027-01-04,Squat,100,5');
+
+  await pressWhenShown('Create routine');
+
+  expect(screen.getByText('Blank routine')).toBeOnTheScreen();
+});
+
 test('dropping the due day makes the next one due', async () => {
   await importFile(PUSH_PULL_CSV);
 

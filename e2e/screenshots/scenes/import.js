@@ -61,7 +61,7 @@ function pickFile(content, name = 'workouts.csv') {
 const pickBackup = pickFile(buildBackupText, 'setlight-backup-2027-01-11.json');
 const waitForPreview = waitForText('import.chooseAnotherFile');
 const previewSteps = [pickFile(UNTIDY_TEXT), waitForPreview];
-const applySteps = [tapButton('import.preview.import'), waitForText('import.result.openToday')];
+const applySteps = [tapButton('import.preview.import'), waitForText('import.result.title')];
 const resultSteps = [...previewSteps, ...applySteps];
 const reviewSteps = [...resultSteps, tapButton('import.review.count', { count: 2 })];
 

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
 import { selectRoutineDays } from '../../store/selectors';
@@ -13,22 +11,12 @@ import { selectTodayDay } from '../../store/todaySelectors';
 /** The routine that the lifter has after an import, with one day open at a time. */
 export function ResultRoutine({ isSuggested, DayCard, scrollRef }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const days = useSelector(selectRoutineDays);
   const nextDay = useSelector(selectTodayDay);
   const [expandedDayId, setExpandedDayId] = useState(isSuggested ? nextDay?.id : null);
 
   if (days.length === 0) {
-    return (
-      <EmptyState illustration="routine" title={t('import.routine.missing')}>
-        <Button
-          label={t('today.empty.createRoutine')}
-          icon="add"
-          variant="secondary"
-          onPress={() => navigation.navigate('CreateRoutine')}
-        />
-      </EmptyState>
-    );
+    return <EmptyState illustration="routine" title={t('import.routine.missing')} />;
   }
 
   return (

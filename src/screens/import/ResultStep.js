@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { useConfirm } from '../../components/useConfirm';
 import { useScrollProps } from '../../components/useScrollProps';
 import { selectExercisesToReview } from '../../store/importSelectors';
+import { selectRoutineDays } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { AddedCounts } from './AddedCounts';
 import { ResultRoutine } from './ResultRoutine';
@@ -22,6 +23,7 @@ export function ResultStep({ receipt, DayCard, onUndo }) {
   const scrollProps = useScrollProps();
   const scrollRef = useAnimatedRef();
   const reviewCount = useSelector(selectExercisesToReview).length;
+  const hasRoutine = useSelector(selectRoutineDays).length > 0;
 
   function openToday() {
     navigation.popToTop();
@@ -38,11 +40,18 @@ export function ResultStep({ receipt, DayCard, onUndo }) {
     if (isConfirmed) onUndo();
   }
 
+  const mainAction = hasRoutine
+    ? { label: t('import.result.openToday'), onPress: openToday }
+    : {
+        label: t('today.empty.createRoutine'),
+        onPress: () => navigation.navigate('CreateRoutine'),
+      };
+
   return (
     <StepScreen
       title={t('import.result.title')}
       trailing={<Button label={t('common.action.undo')} variant="link" onPress={handleUndo} />}
-      footer={<Button label={t('import.result.openToday')} onPress={openToday} />}
+      footer={<Button {...mainAction} />}
       isScrollable={false}
     >
       <Animated.ScrollView ref={scrollRef} {...scrollProps}>
