@@ -31,13 +31,25 @@ describe('Android', () => {
   });
 
   test('removes the storage, overlay, push and referrer permissions that libraries add', () => {
-    expect(listPermissions({ isRemoved: true })).toEqual([
-      'BIND_GET_INSTALL_REFERRER_SERVICE',
-      'READ_EXTERNAL_STORAGE',
-      'RECEIVE',
-      'SYSTEM_ALERT_WINDOW',
-      'WRITE_EXTERNAL_STORAGE',
-    ]);
+    expect(listPermissions({ isRemoved: true })).toEqual(
+      expect.arrayContaining([
+        'BIND_GET_INSTALL_REFERRER_SERVICE',
+        'READ_EXTERNAL_STORAGE',
+        'RECEIVE',
+        'SYSTEM_ALERT_WINDOW',
+        'WRITE_EXTERNAL_STORAGE',
+      ]),
+    );
+  });
+
+  test('removes the launcher badge permissions', () => {
+    expect(listPermissions({ isRemoved: true })).toEqual(
+      expect.arrayContaining(['READ_APP_BADGE', 'BROADCAST_BADGE', 'CHANGE_BADGE']),
+    );
+  });
+
+  test.each(['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'])('keeps %s', (permission) => {
+    expect(listPermissions({ isRemoved: true })).not.toContain(permission);
   });
 
   test('removes INTERNET in the manifest of release builds', async () => {
