@@ -1,5 +1,14 @@
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,13 +19,23 @@ import { useAnimatedNumber } from './useAnimatedNumber';
 const ENTER_DURATION_MS = 200;
 const ENTER_OFFSET = 48;
 
-/** A modal layer, open while mounted. The backdrop and Android's back button call `onClose`. */
+/**
+ * A modal layer, open while mounted. `onClose` is called by the backdrop, by Android's back button
+ * and when its screen loses the focus, as after a notification press.
+ */
 export function Overlay(props) {
+  const navigation = useContext(NavigationContext);
   const closeOverlay = useEffectEvent(() => props.onClose());
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(props.label);
+  }, [props.label]);
+
+  useEffect(() => navigation?.addListener('blur', () => closeOverlay()), [navigation]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -45,10 +64,7 @@ function OverlayLayer({ label, role = 'dialog', placement, panelStyle, onClose, 
   }));
 
   return (
-    <View
-      style={[styles.layer, styles[placement], { paddingTop: insets.top }]}
-      onAccessibilityEscape={onClose}
-    >
+    <View style={[styles.layer, styles[placement], { paddingTop: insets.top }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropMotion]}>
         <Pressable
           testID="overlay-backdrop"
@@ -59,11 +75,13 @@ function OverlayLayer({ label, role = 'dialog', placement, panelStyle, onClose, 
           onPress={onClose}
         />
       </Animated.View>
+      {/* VoiceOver's escape gesture needs a native view, and the layer is flattened away. */}
       <Animated.View
         role={role}
         aria-label={label}
         aria-modal
         style={[styles.panel, panelStyle, panelMotion]}
+        onAccessibilityEscape={onClose}
       >
         {children}
       </Animated.View>

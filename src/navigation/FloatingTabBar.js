@@ -1,10 +1,15 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useKeyboardVisibility } from '../components/useKeyboardVisibility';
 import { RestDock } from '../screens/session/RestDock';
 import { useStyles, useTheme } from '../theme/ThemeContext';
+import { openTodayRoute } from './openTodayRoute';
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';
+
+// iOS has no trait for `tab` or `tablist`, and Android throws on `tabbar`.
+const BAR_ROLE_PROPS =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 /** The dock and the bar are laid out in flow beneath the screens, so they cover nothing. */
 export function FloatingTabBar({ state, navigation, insets }) {
@@ -19,14 +24,10 @@ export function FloatingTabBar({ state, navigation, insets }) {
     if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name);
   }
 
-  function openSession() {
-    navigation.navigate('TodayTab', { screen: 'Session', initial: false, pop: true });
-  }
-
   return (
     <View style={[styles.container, { paddingBottom }, isKeyboardVisible && styles.hidden]}>
-      <RestDock onOpenSession={openSession} />
-      <View role="tablist" style={styles.bar}>
+      <RestDock onOpenSession={() => openTodayRoute('Session')} />
+      <View {...BAR_ROLE_PROPS} collapsable={false} style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}

@@ -1,7 +1,7 @@
 import { selectActiveSession } from '../store/selectors';
 import { refreshDate } from '../store/sessionActions';
 import { selectCurrentCheckIn } from '../store/todaySelectors';
-import { navigationRef } from './navigationRef';
+import { openTodayRoute } from './openTodayRoute';
 
 function getRouteName(state, target) {
   if (target === 'checkIn' && !selectCurrentCheckIn(state)) return 'CheckIn';
@@ -9,10 +9,9 @@ function getRouteName(state, target) {
   return 'Today';
 }
 
-/** Opens the screen of a pressed notification. `pop` returns to it when it is already open. */
+/** Opens the screen of a pressed notification. */
 export function openNotificationTarget(store, target) {
   // A press can arrive before the return to the foreground has updated the date.
   refreshDate(store);
-  const screen = getRouteName(store.getState(), target);
-  navigationRef.navigate('TodayTab', { screen, pop: true });
+  openTodayRoute(getRouteName(store.getState(), target));
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { ActionSheet } from '../../src/components/ActionSheet';
 import { Button } from '../../src/components/Button';
@@ -41,6 +41,12 @@ test('hides the screen from screen readers while a sheet is open', async () => {
   expect(screen.queryByRole('button', { name: 'Menu' })).not.toBeOnTheScreen();
 });
 
+test('announces the title of a sheet that opens', async () => {
+  await openMenu();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Upper A');
+});
+
 test('closes a sheet when its backdrop is pressed', async () => {
   await openMenu();
 
@@ -53,7 +59,7 @@ test("closes a sheet with the platform's back action", async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const triggerBack = Platform.select({
     android: () => act(() => addEventListener.mock.lastCall[1]()),
-    ios: () => fireEvent(screen.getByLabelText('Upper A').parent, 'accessibilityEscape'),
+    ios: () => act(screen.getByLabelText('Upper A').props.onAccessibilityEscape),
   });
   await openMenu();
 
