@@ -11,6 +11,8 @@ export function AppTextInput({ label, style, ...props }) {
   return (
     <TextInput
       aria-label={label}
+      cursorColor={theme.colors.actionText}
+      selectionHandleColor={theme.colors.actionText}
       keyboardAppearance={theme.name}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={theme.colors.textSubtle}

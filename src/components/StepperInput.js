@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useStyles } from '../theme/ThemeContext';
@@ -28,6 +29,7 @@ export function StepperInput({
   isInteger = false,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
   const fontSize = getFittedFontSize(
@@ -44,6 +46,7 @@ export function StepperInput({
         value={value}
         inputMode={isInteger ? 'numeric' : 'decimal'}
         enterKeyHint="done"
+        inputAccessoryViewButtonLabel={t('common.action.done')}
         selectTextOnFocus
         allowFontScaling={false}
         style={[styles.input, { fontSize, height, paddingBottom: caption ? captionHeight : 0 }]}

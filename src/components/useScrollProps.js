@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { useStyles } from '../theme/ThemeContext';
 
-// iOS number pads have no return key, so a drag must be able to close them.
+// iOS has no back button to close the keyboard, so a drag closes it.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'ios' ? 'on-drag' : 'none';
 
 /** Returns the props of a screen's scroll view: page padding, a gap and keyboard behaviour. */

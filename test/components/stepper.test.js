@@ -54,3 +54,9 @@ test('reports an emptied field only after it loses focus', async () => {
   await fireEvent(screen.getByLabelText('Weight'), 'blur');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
 });
+
+test("labels the button above the iOS keypad in the app's language", async () => {
+  await renderComponent(<WeightStepper />, { preferences: { language: 'es' } });
+
+  expect(screen.getByLabelText('Weight')).toHaveProp('inputAccessoryViewButtonLabel', 'Listo');
+});
