@@ -1,6 +1,7 @@
 import { CATALOG } from '../constants/catalog';
 import { compareText } from '../utils/collections';
-import { createSearchMatcher, getSearchKey } from '../utils/text';
+import { getSearchKey } from '../utils/text';
+import { searchRecords } from './exerciseSearch';
 
 // An option is one row of an exercise list: `{ key, name, exercise, entry, searchText, ... }`, with
 // the lifter's `exercise`, a catalog `entry` or both.
@@ -23,7 +24,7 @@ export function getOptionEntry(key) {
 function createOption({ key, name, exercise, entry }) {
   const { primaryMuscle, equipment, loadZones } = exercise ?? entry;
   const otherNames = entry ? [...Object.values(entry.names), ...entry.aliases] : [];
-  const searchText = [name, ...otherNames].join(' ');
+  const searchText = [name, ...otherNames].join('; ');
   return { key, name, exercise, entry, primaryMuscle, equipment, loadZones, searchText };
 }
 
@@ -59,11 +60,10 @@ export function listCatalogOptions(catalogMatches, language) {
 
 /** A null `muscle` or `equipment` accepts all. `query` also searches the text of `describe(option)`. */
 export function filterOptions(options, { query, muscle, equipment }, describe) {
-  const matchesQuery = createSearchMatcher(query);
-  return options.filter(
+  const candidates = options.filter(
     (option) =>
       (muscle === null || option.primaryMuscle === muscle) &&
-      (equipment === null || option.equipment === equipment) &&
-      (query === '' || matchesQuery(`${option.searchText} ${describe(option)}`)),
+      (equipment === null || option.equipment === equipment),
   );
+  return searchRecords(candidates, query, (option) => `${option.searchText}; ${describe(option)}`);
 }

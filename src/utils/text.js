@@ -12,12 +12,3 @@ export function getSearchKey(text) {
     .replace(/\s+/g, ' ')
     .trim();
 }
-
-/** Returns a predicate that accepts a text containing every word of `query`. */
-export function createSearchMatcher(query) {
-  const words = getSearchKey(query).split(' ');
-  return (text) => {
-    const key = getSearchKey(text);
-    return words.every((word) => key.includes(word));
-  };
-}

@@ -9,7 +9,7 @@ import { SearchField } from '../../../components/SearchField';
 import { selectTrainedExercises } from '../../../store/historySelectors';
 import { useSelector } from '../../../store/StoreContext';
 import { useStyles } from '../../../theme/ThemeContext';
-import { createSearchMatcher } from '../../../utils/text';
+import { searchRecords } from '../../../training/exerciseSearch';
 import { ExerciseRow } from './ExerciseRow';
 
 /** The exercises with a finished session, searchable by name and muscle. */
@@ -21,9 +21,12 @@ export function ExerciseList() {
   const [query, setQuery] = useState('');
 
   const rows = useMemo(() => {
-    const matchesQuery = createSearchMatcher(query);
-    return trainedExercises.filter(({ exercise: { name, primaryMuscle } }) =>
-      matchesQuery(primaryMuscle ? `${name} ${t(`common.muscle.${primaryMuscle}`)}` : name),
+    const records = trainedExercises.map((trained) => ({
+      ...trained,
+      name: trained.exercise.name,
+    }));
+    return searchRecords(records, query, ({ name, exercise: { primaryMuscle } }) =>
+      primaryMuscle ? `${name}; ${t(`common.muscle.${primaryMuscle}`)}` : name,
     );
   }, [trainedExercises, query, t]);
 
