@@ -1,5 +1,6 @@
 // A point is one finished session of an exercise: `{ session, dayNumber, topSet }`, with `topSet` in
 // the exercise's unit. A metric is the field of `topSet` that a graph plots: 'weight' or 'reps'.
+// Code that runs for every session uses indexed loops, because callbacks are slow without a JIT.
 
 import { subtractMonths, toDayNumber } from '../utils/calendar';
 import { getExerciseSessions } from './history';
@@ -18,7 +19,6 @@ const MIN_DEFAULT_POINT_COUNT = 5;
 /** Returns every set of `exerciseId` in a session, which can hold the exercise twice. */
 export function getExerciseSets({ exercises }, exerciseId) {
   let sets = [];
-  // An indexed loop: this runs for every session of a graph, and callbacks are slow without a JIT.
   for (let index = 0; index < exercises.length; index += 1) {
     const sessionExercise = exercises[index];
     if (sessionExercise.exerciseId !== exerciseId) continue;
@@ -96,9 +96,11 @@ function getNextPlan(history, exercise) {
 }
 
 export function hasJumped(session, exerciseId) {
-  return session.exercises.some(
-    (sessionExercise) => sessionExercise.exerciseId === exerciseId && hasTakenJump(sessionExercise),
-  );
+  const { exercises } = session;
+  for (let index = 0; index < exercises.length; index += 1) {
+    if (exercises[index].exerciseId === exerciseId && hasTakenJump(exercises[index])) return true;
+  }
+  return false;
 }
 
 /** Returns `{ sessions, points, metric, recordPoint, jumpCount, nextPlan }` for `exercise`. */

@@ -5,8 +5,9 @@ const WEIGHT_TOLERANCE = 0.01;
 
 /** Positive when set `a` has a harder load than set `b`. With assistance, less is harder. */
 export function compareLoads(a, b, exercise) {
-  const difference = a.weight - convertWeight(b.weight, b.unit, a.unit);
-  if (Math.abs(difference) < WEIGHT_TOLERANCE) return 0;
+  const weight = a.unit === b.unit ? b.weight : convertWeight(b.weight, b.unit, a.unit);
+  const difference = a.weight - weight;
+  if (difference < WEIGHT_TOLERANCE && difference > -WEIGHT_TOLERANCE) return 0;
   return exercise.isAssisted ? -difference : difference;
 }
 
@@ -18,7 +19,9 @@ export function compareSets(a, b, exercise) {
 /** Returns the best working set of `sets`, or null when there is none. */
 export function getTopSet(sets, exercise) {
   let topSet = null;
-  for (const set of sets) {
+  // An indexed loop: this runs for every session of a graph, and iterators are slow without a JIT.
+  for (let index = 0; index < sets.length; index += 1) {
+    const set = sets[index];
     if (set.kind === 'working' && (!topSet || compareSets(set, topSet, exercise) > 0)) topSet = set;
   }
   return topSet;
