@@ -1,6 +1,7 @@
 import { createExercise } from '../training/createExercise';
 import {
   applyExerciseChanges,
+  canMergeInto,
   convertStartWeight,
   isExerciseInSessions,
   repointSession,
@@ -81,7 +82,7 @@ export function mergeExercises(store, { sourceId, targetId }) {
   const exercisesById = selectExercisesById(store.getState());
   const source = exercisesById.get(sourceId);
   const target = exercisesById.get(targetId);
-  if (!source || !target || source === target) return;
+  if (!source || !target || !canMergeInto(source, target)) return;
 
   convertActiveStartWeights(store, source, target);
   store.setState(({ exercises, routineDays, sessions }) => ({

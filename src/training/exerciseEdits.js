@@ -34,14 +34,22 @@ export function convertStartWeight(item, source, target) {
   return { ...item, startWeight };
 }
 
-function refersToExercise(session, id) {
-  return session.exercises.some(
-    ({ exerciseId, substitutedFromId }) => exerciseId === id || substitutedFromId === id,
-  );
+function refersToExercise({ exercises }, id) {
+  // An indexed loop: this visits every exercise ever logged, and callbacks are slow without a JIT.
+  for (let index = 0; index < exercises.length; index += 1) {
+    const sessionExercise = exercises[index];
+    if (sessionExercise.exerciseId === id || sessionExercise.substitutedFromId === id) return true;
+  }
+  return false;
 }
 
 export function isExerciseInSessions(sessions, exerciseId) {
   return sessions.some((session) => refersToExercise(session, exerciseId));
+}
+
+/** Assistance and load count in opposite directions, so their logs cannot share a history. */
+export function canMergeInto(source, target) {
+  return target.id !== source.id && !target.archived && target.isAssisted === source.isAssisted;
 }
 
 /** Returns `session` with every reference to `sourceId` replaced by `targetId`. */
@@ -51,6 +59,9 @@ export function repointSession(session, sourceId, targetId) {
   const exercises = session.exercises.map((sessionExercise) => {
     const exerciseId = repointId(sessionExercise.exerciseId);
     const originalId = repointId(sessionExercise.substitutedFromId);
+    const isUnchanged =
+      exerciseId === sessionExercise.exerciseId && originalId === sessionExercise.substitutedFromId;
+    if (isUnchanged) return sessionExercise;
     const substitutedFromId = originalId === exerciseId ? null : originalId;
     return { ...sessionExercise, exerciseId, substitutedFromId };
   });

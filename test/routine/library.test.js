@@ -166,3 +166,17 @@ test.each([
 
   expect(readCollection(services, 'exercises').map(({ id }) => id)).toEqual(expectedIds);
 });
+
+test('an assisted exercise is not offered as the merge target of a loaded one', async () => {
+  const exercises = [
+    buildExercise(),
+    buildExercise({ id: 'dip', name: 'Dip' }),
+    buildExercise({ id: 'assisted', name: 'Assisted Dip', isAssisted: true }),
+  ];
+  await openExerciseEditor('Dip', buildData({ exercises }));
+
+  await pressControl(/^Merge into another/);
+
+  expect(screen.getByRole('button', { name: /^Bench Press,/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Assisted Dip,/ })).toBeNull();
+});

@@ -8,7 +8,7 @@ import { deleteExercise, mergeExercises } from '../../store/exerciseActions';
 import { selectLibraryExercises } from '../../store/librarySelectors';
 import { useAppStore, useSelector } from '../../store/StoreContext';
 import { showToast } from '../../store/toastActions';
-import { isExerciseInSessions } from '../../training/exerciseEdits';
+import { canMergeInto, isExerciseInSessions } from '../../training/exerciseEdits';
 import { getDaysWithExercise } from '../../training/routineEdits';
 import { MergeSheet } from './MergeSheet';
 
@@ -17,7 +17,9 @@ export function ExerciseCommands({ exercise, onLeave }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const confirm = useConfirm();
-  const canMerge = useSelector(selectLibraryExercises).length > 1;
+  const canMerge = useSelector(selectLibraryExercises).some((other) =>
+    canMergeInto(exercise, other),
+  );
   const [isMergeSheetOpen, setIsMergeSheetOpen] = useState(false);
   const { id, name } = exercise;
 

@@ -8,6 +8,7 @@ import { SearchField } from '../../components/SearchField';
 import { selectExerciseOptions } from '../../store/librarySelectors';
 import { useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
+import { canMergeInto } from '../../training/exerciseEdits';
 import { OptionRow } from './OptionRow';
 import { useExerciseFilters } from './useExerciseFilters';
 
@@ -30,8 +31,8 @@ function MergeTargets({ exercise, onChoose }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { query, applyFilters, update } = useExerciseFilters();
-  const matches = applyFilters(useSelector(selectExerciseOptions)).filter(
-    (option) => option.key !== exercise.id && !option.exercise.archived,
+  const matches = applyFilters(useSelector(selectExerciseOptions)).filter((option) =>
+    canMergeInto(exercise, option.exercise),
   );
   const hasSameMuscle = (option) => option.primaryMuscle === exercise.primaryMuscle;
   const options = [
