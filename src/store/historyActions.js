@@ -1,6 +1,6 @@
 // Corrections of past sessions. An exercise is addressed by `{ sessionId, sessionExerciseId }`.
 
-import { isWithinLimit, LIMITS } from '../constants/limits';
+import { isLoggable } from '../training/isLoggable';
 import {
   withAddedSet,
   withCorrectedSet,
@@ -11,14 +11,6 @@ import { getLoggedSetCount } from '../training/session/progress';
 import { withExercise } from './activeSession';
 import { selectPastSession } from './historySelectors';
 import { deleteSession, updatePastSession } from './sessionActions';
-
-function isLoggable({ weight, reps }) {
-  return (
-    weight !== null &&
-    isWithinLimit(weight, LIMITS.weight) &&
-    isWithinLimit(reps, LIMITS.loggedReps)
-  );
-}
 
 function updatePastExercise(store, { sessionId, sessionExerciseId }, update) {
   updatePastSession(store, sessionId, (session) =>

@@ -191,3 +191,21 @@ describe('corrections', () => {
     expect(screen.getByText('This session is gone')).toBeOnTheScreen();
   });
 });
+
+test('a set logged in kg steps by 2.5 kg after its exercise changed to lb', async () => {
+  await openDetail({ sets: '60×10' }, { exercises: [buildExercise({ unit: 'lb' })] });
+  await pressButton(/^Edit Bench Press/);
+
+  await pressButton(/^Increase Weight/i);
+
+  expect(screen.getByLabelText(/^Weight/).props.value).toBe('62.5');
+});
+
+test('a set added to an import with only a warm-up starts from that warm-up', async () => {
+  await openDetail({ source: 'import', sets: [{ weight: 40, reps: 6, kind: 'warmup' }] });
+
+  await pressButton('Add set to Bench Press');
+  await pressButton('Save');
+
+  expect(getButton('Edit Bench Press, Set 1, 40 kg × 6')).toBeOnTheScreen();
+});

@@ -107,3 +107,15 @@ describe('the calendar', () => {
     expect(queryButton(/^Day 2027-01-07/)).not.toBeOnTheScreen();
   });
 });
+
+test('deleting the only session of the chosen month shows the month before it', async () => {
+  const dates = ['2027-01-07', '2026-12-07', '2026-11-07'];
+  await openHistory({ sessions: dates.map((date) => buildSession({ date })) });
+  await pressButton('Previous month');
+  await pressButton(/^Upper A.*7 Dec/);
+
+  await pressButton('Delete session');
+  await pressButton('Delete');
+
+  expect(getButton(/^November 2026/)).toBeOnTheScreen();
+});

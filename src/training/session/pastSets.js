@@ -56,10 +56,11 @@ export function withCorrectedSet(sessionExercise, setId, { weight, reps, kind })
   return isKindChanged ? withSets(sessionExercise, sets) : { ...sessionExercise, sets };
 }
 
-/** Returns the values that a new set starts from: the last working set, or else the plan. */
+/** Returns the values that a new set starts from: the last working set, the plan or the last set. */
 export function getNewSetValues(sessionExercise, exercise) {
   const { sets, suggestedWeight, targetReps } = sessionExercise;
   const plannedSet = { weight: suggestedWeight, reps: targetReps, unit: exercise.unit };
-  const { weight, reps, unit } = sets.findLast((set) => set.kind === 'working') ?? plannedSet;
+  const fallbackSet = suggestedWeight === null ? (sets.at(-1) ?? plannedSet) : plannedSet;
+  const { weight, reps, unit } = sets.findLast((set) => set.kind === 'working') ?? fallbackSet;
   return { weight, reps, unit, kind: 'working' };
 }

@@ -26,7 +26,7 @@ export function ConditionCard({ session }) {
           <ListRow
             icon="speedometer-outline"
             title={t('history.detail.feel')}
-            value={session.feel ? t(`common.feel.${session.feel}`) : t('history.detail.noFeel')}
+            subtitle={session.feel ? t(`common.feel.${session.feel}`) : t('history.detail.noFeel')}
             onPress={() => setIsChangingFeel(true)}
           />
         )}

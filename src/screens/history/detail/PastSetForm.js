@@ -6,11 +6,14 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { SetFields } from '../../../components/SetFields';
 import { useSetFields } from '../../../components/useSetFields';
 import { SET_KINDS } from '../../../constants/records';
+import { getFollowingIncrement } from '../../../training/exerciseEdits';
 
 /** `onSave` gets a valid `{ weight, reps, kind }`. `onEdit` is called on every change. */
 export function PastSetForm({ set, exercise, onEdit, onSave, onDelete }) {
   const { t } = useTranslation();
-  const fields = useSetFields({ set, exercise, onChange: onEdit });
+  // A set keeps the unit that it was logged in, so it steps by an increment of that unit.
+  const increment = getFollowingIncrement(exercise, { ...exercise, unit: set.unit });
+  const fields = useSetFields({ set, exercise: { ...exercise, increment }, onChange: onEdit });
   const [kind, setKind] = useState(set.kind);
 
   function changeKind(nextKind) {

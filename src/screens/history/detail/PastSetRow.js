@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AppPressable } from '../../../components/AppPressable';
 import { AppText } from '../../../components/AppText';
@@ -26,14 +27,16 @@ export function PastSetRow({ set, sets, exercise, onPress }) {
       <AppText variant="detailStrong" color="textSubtle" align="center" style={styles.number}>
         {isWorking ? number : t(`history.set.letter.${set.kind}`)}
       </AppText>
-      <AppText variant="rowTitle" color={isWorking ? 'text' : 'textSubtle'} style={styles.values}>
-        {setText}
-      </AppText>
-      {(!isWorking || set.isExtra) && (
-        <AppText variant="caption" color="textSubtle">
-          {isWorking ? t('history.set.extra') : t(`history.set.kind.${set.kind}`)}
+      <View style={styles.texts}>
+        <AppText variant="rowTitle" color={isWorking ? 'text' : 'textSubtle'} style={styles.values}>
+          {setText}
         </AppText>
-      )}
+        {(!isWorking || set.isExtra) && (
+          <AppText variant="caption" color="textSubtle">
+            {isWorking ? t('history.set.extra') : t(`history.set.kind.${set.kind}`)}
+          </AppText>
+        )}
+      </View>
       <Icon name="pencil" color="textSubtle" size={15} />
     </AppPressable>
   );
@@ -52,6 +55,14 @@ function createStyles({ colors, radius, spacing }) {
       backgroundColor: colors.surfaceRaised,
     },
     number: { minWidth: 18 },
-    values: { flex: 1 },
+    texts: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+    },
+    values: { flexShrink: 1 },
   };
 }

@@ -39,13 +39,17 @@ export const PerformanceRow = memo(function PerformanceRow({
     >
       <LightDot light={light} hasLabel={false} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{setsText}</AppText>
+        <View style={styles.setsLine}>
+          <AppText variant="bodyStrong" style={styles.sets}>
+            {setsText}
+          </AppText>
+          {isRecord && <Pill tone="action" icon="trophy" label={recordText} />}
+          {!isRecord && Boolean(jumpText) && <Pill tone="green" icon="arrow-up" label={jumpText} />}
+        </View>
         <AppText variant="detail" color="textSubtle">
           {joinDetails(details)}
         </AppText>
       </View>
-      {isRecord && <Pill tone="action" icon="trophy" label={recordText} />}
-      {!isRecord && Boolean(jumpText) && <Pill tone="green" icon="arrow-up" label={jumpText} />}
       <Icon name="chevron-forward" color="textSubtle" size={18} style={styles.chevron} />
     </AppPressable>
   );
@@ -55,6 +59,13 @@ function createStyles({ spacing }) {
   return {
     row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
     texts: { flex: 1 },
+    setsLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+    sets: { flexShrink: 1 },
     chevron: { marginHorizontal: -spacing.xs },
   };
 }

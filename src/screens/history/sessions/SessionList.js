@@ -12,6 +12,13 @@ import { CalendarCard } from './CalendarCard';
 import { listSessionRows } from './listSessionRows';
 import { SessionRow } from './SessionRow';
 
+/** A `chosenMonth` whose last session was deleted gives way to the one before it, or the oldest. */
+function findMonthIndex(months, chosenMonth) {
+  if (chosenMonth === null) return 0;
+  const index = months.findIndex(({ month }) => month <= chosenMonth);
+  return index === -1 ? months.length - 1 : index;
+}
+
 /** The calendar of one month, above the sessions of that month and of all earlier ones. */
 export function SessionList() {
   const navigation = useNavigation();
@@ -20,9 +27,7 @@ export function SessionList() {
   const months = useSelector(selectSessionMonths);
   const [chosenMonth, setChosenMonth] = useState(null);
 
-  // A month whose last session is deleted gives way to the newest one.
-  const chosenIndex = months.findIndex(({ month }) => month === chosenMonth);
-  const monthIndex = Math.max(0, chosenIndex);
+  const monthIndex = findMonthIndex(months, chosenMonth);
   const rows = useMemo(() => listSessionRows(months.slice(monthIndex)), [months, monthIndex]);
 
   const openSession = useCallback(

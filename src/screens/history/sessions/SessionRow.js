@@ -41,21 +41,21 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }) {
     >
       <LightDot light={light} hasLabel={false} />
       <View style={styles.texts}>
-        <View style={styles.firstLine}>
-          <View style={styles.titleLine}>
-            <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
-              {title}
-            </AppText>
-            {jumpCount > 0 && <Pill tone="green" icon="arrow-up" label={String(jumpCount)} />}
-            {Boolean(unfinishedText) && <Pill label={unfinishedText} />}
-          </View>
-          <AppText variant="bodyStrong">{sizeText}</AppText>
-          <Icon name="chevron-forward" color="textSubtle" size={18} style={styles.chevron} />
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {jumpCount > 0 && <Pill tone="green" icon="arrow-up" label={String(jumpCount)} />}
+          {Boolean(unfinishedText) && <Pill label={unfinishedText} />}
         </View>
         <AppText variant="detail" color="textSubtle">
           {joinDetails(details)}
         </AppText>
       </View>
+      <AppText variant="bodyStrong" align="right" style={styles.size}>
+        {sizeText}
+      </AppText>
+      <Icon name="chevron-forward" color="textSubtle" size={18} style={styles.chevron} />
     </AppPressable>
   );
 });
@@ -64,15 +64,14 @@ function createStyles({ spacing }) {
   return {
     row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: spacing.md },
     texts: { flex: 1, gap: 1 },
-    firstLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     titleLine: {
-      flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: spacing.sm,
     },
     title: { flexShrink: 1 },
-    chevron: { marginRight: -spacing.xs },
+    size: { maxWidth: '30%' },
+    chevron: { marginHorizontal: -spacing.xs },
   };
 }
