@@ -14,10 +14,17 @@ function findNamedEntry({ name }) {
   return ENTRIES_BY_NAME.get(getNameKey(name));
 }
 
+// Parsing a name is slow, and the matches are rebuilt each time that one exercise changes.
+const equivalentEntriesByExercise = new WeakMap();
+
 /** Finds the entry of the same movement and equipment, such as for "Bench Press (Barbell)". */
-function findEquivalentEntry({ name, equipment, isAssisted }) {
-  const entry = findCatalogEntry({ ...parseExerciseName(name), equipment });
-  return entry?.isAssisted === isAssisted ? entry : undefined;
+function findEquivalentEntry(exercise) {
+  if (!equivalentEntriesByExercise.has(exercise)) {
+    const { name, equipment, isAssisted } = exercise;
+    const entry = findCatalogEntry({ ...parseExerciseName(name), equipment });
+    equivalentEntriesByExercise.set(exercise, entry?.isAssisted === isAssisted ? entry : undefined);
+  }
+  return equivalentEntriesByExercise.get(exercise);
 }
 
 function matchCatalog(exercises) {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl, typeInField } from '../support/sessionScreen';
+import { buildTwoExerciseData } from '../support/builders';
+import { openSession, pressControl, typeInField } from '../support/sessionScreen';
 import { openDialog, openRoutine, readCollection, readField, readItemNames } from './routineDriver';
 
 async function chooseDayAction(name) {
@@ -83,4 +84,12 @@ test('a screen reader moves an exercise with an action on its row', async () => 
   });
 
   expect(readItemNames()).toEqual(['Barbell Row', 'Bench Press']);
+});
+
+test('during a session the routine says when its changes apply', async () => {
+  await openSession({ data: buildTwoExerciseData() });
+
+  await pressControl('Routine', 'tab');
+
+  expect(screen.getByText('Changes here apply from your next session.')).toBeOnTheScreen();
 });

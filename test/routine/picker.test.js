@@ -112,3 +112,12 @@ test('a swap marks the exercises that load a zone with sharp pain', async () => 
     screen.getByRole('button', { name: /^Incline Bench Press,.*Loads a painful area/ }),
   ).toBeOnTheScreen();
 });
+
+test('a swap marks the exercises that the session already has', async () => {
+  await openSwapPicker();
+
+  await pressControl('Muscle: Chest');
+  await pressControl('Back', 'radio');
+
+  expect(screen.getByRole('button', { name: /^Barbell Row,.*In this session/ })).toBeOnTheScreen();
+});

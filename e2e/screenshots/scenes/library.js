@@ -1,6 +1,6 @@
 import { createDemoRoutine } from '../../../dev/demoRoutine';
 import { getButton, openRoutineTab } from '../../support/routineSteps';
-import { fillField } from '../../support/sessionSteps';
+import { fillField, tapControl } from '../../support/sessionSteps';
 
 const DELETED_NAME = 'Zercher Squat';
 
@@ -44,6 +44,23 @@ async function openEditor({ page, t }) {
     .tap();
 }
 
+async function startSession({ page, t }) {
+  await getButton(page, t('today.skipLabel')).tap();
+  await getButton(page, t('today.start')).tap();
+}
+
+async function openSwapPicker({ page, t }) {
+  await startSession({ page, t });
+  await tapControl(page, t('session.card.swap'));
+  await getButton(page, t('session.swap.other')).tap();
+}
+
+async function openSessionPicker({ page, t }) {
+  await startSession({ page, t });
+  await getButton(page, t('session.overview.title')).tap();
+  await getButton(page, t('session.overview.add')).tap();
+}
+
 function createScene(name, openScreen, runSteps) {
   return {
     name,
@@ -77,6 +94,12 @@ export const scenes = [
   createScene('picker-create', openPicker, ({ page }) =>
     page.getByRole('searchbox').fill('Yoke carry'),
   ),
+  createScene('picker-swap', openSwapPicker),
+  createScene('picker-session', openSessionPicker),
+  createScene('picker-library', openLibrary, async ({ page, t }) => {
+    await page.getByRole('searchbox').fill('deadlift');
+    await tapControl(page, t('library.add'));
+  }),
   createScene('editor', openEditor),
   createScene('editor-end', openEditor, async ({ page, t }) => {
     await page.getByRole('radio', { name: t('common.unitName.lb') }).tap();

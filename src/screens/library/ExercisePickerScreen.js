@@ -7,14 +7,12 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
 import { pickExercises } from '../../store/pickerActions';
-import { useAppStore } from '../../store/StoreContext';
-import { CreateButton } from './CreateButton';
+import { useAppStore, useSelector } from '../../store/StoreContext';
+import { DeferredContent } from './DeferredContent';
 import { ExerciseFilters } from './ExerciseFilters';
-import { NoMatches } from './NoMatches';
-import { OptionList } from './OptionList';
-import { OptionRow } from './OptionRow';
+import { PickerList } from './PickerList';
+import { selectReplacedExercise, selectTargetDay } from './pickerSelectors';
 import { useExerciseFilters } from './useExerciseFilters';
-import { usePickerContent } from './usePickerContent';
 import { usePickerSelection } from './usePickerSelection';
 
 /** Route params: the `target` of `pickExercises`, and an optional `muscle` and `query` to start with. */
@@ -23,7 +21,10 @@ export function ExercisePickerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const filters = useExerciseFilters({ muscle, query });
-  const { subtitle, sections, getTag } = usePickerContent(target, filters.applyFilters);
+  const targetName = useSelector(
+    (state) =>
+      (selectTargetDay(state, target) ?? selectReplacedExercise(state, target))?.name ?? '',
+  );
   const { selectedKeys, toggleOption } = usePickerSelection(createdExerciseId);
   const isMultiple = target.type === 'day' || target.type === 'library';
   const disableGuard = useUnsavedChangesGuard(target.type === 'day' && selectedKeys.length > 0);
@@ -51,23 +52,11 @@ export function ExercisePickerScreen({ navigation, route }) {
     });
   }
 
-  function renderOption(option) {
-    return (
-      <OptionRow
-        option={option}
-        {...getTag(option)}
-        isDisabled={target.type === 'library' && option.exercise?.archived === false}
-        selectionNumber={isMultiple ? selectedKeys.indexOf(option.key) + 1 : undefined}
-        onPress={isMultiple ? toggleOption : pickOption}
-      />
-    );
-  }
-
   const header = (
     <>
       <BackHeader
         title={t(`library.picker.title.${target.type}`)}
-        subtitle={subtitle}
+        subtitle={t(`library.picker.subtitle.${target.type}`, { name: targetName })}
         trailing={
           <IconButton
             icon="add"
@@ -86,20 +75,18 @@ export function ExercisePickerScreen({ navigation, route }) {
       onPress={() => finishPicking(selectedKeys)}
     />
   );
-  const hasOptions = sections.some(({ options }) => options.length > 0);
-  const createButton = (
-    <CreateButton name={filters.query.trim()} sections={sections} onPress={openEditor} />
-  );
 
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
-      <OptionList
-        sections={sections}
-        filters={filters}
-        renderOption={renderOption}
-        ListEmptyComponent={<NoMatches filters={filters}>{createButton}</NoMatches>}
-        ListFooterComponent={hasOptions ? createButton : null}
-      />
+      <DeferredContent>
+        <PickerList
+          target={target}
+          filters={filters}
+          selectedKeys={isMultiple ? selectedKeys : null}
+          onPressOption={isMultiple ? toggleOption : pickOption}
+          onCreate={openEditor}
+        />
+      </DeferredContent>
     </Screen>
   );
 }

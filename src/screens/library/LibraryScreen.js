@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/BackHeader';
@@ -6,57 +5,28 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { useConfirm } from '../../components/useConfirm';
-import { restoreExercise } from '../../store/exerciseActions';
-import { selectExerciseOptions, selectLibraryExercises } from '../../store/librarySelectors';
-import { useAppStore, useSelector } from '../../store/StoreContext';
+import { selectLibraryExercises } from '../../store/librarySelectors';
+import { selectExercises } from '../../store/selectors';
+import { useSelector } from '../../store/StoreContext';
+import { DeferredContent } from './DeferredContent';
 import { ExerciseFilters } from './ExerciseFilters';
-import { NoMatches } from './NoMatches';
-import { OptionList } from './OptionList';
-import { OptionRow } from './OptionRow';
-import { ReviewBanner } from './ReviewBanner';
+import { LibraryList } from './LibraryList';
 import { useExerciseFilters } from './useExerciseFilters';
-import { useLibrarySections } from './useLibrarySections';
 
 export function LibraryScreen({ navigation }) {
   const { t } = useTranslation();
-  const store = useAppStore();
-  const confirm = useConfirm();
-  const options = useSelector(selectExerciseOptions);
+  const isEmpty = useSelector(selectExercises).length === 0;
   const exercises = useSelector(selectLibraryExercises);
   const filters = useExerciseFilters();
-  const sections = useLibrarySections(filters.applyFilters);
-
-  const openOption = useCallback(
-    async ({ exercise }) => {
-      if (!exercise.archived) {
-        navigation.navigate('ExerciseEditor', { exerciseId: exercise.id });
-        return;
-      }
-      const isConfirmed = await confirm({
-        title: t('library.restore.title', { name: exercise.name }),
-        message: t('library.restore.message'),
-        confirmLabel: t('library.restore.action'),
-      });
-      if (isConfirmed) restoreExercise(store, exercise.id);
-    },
-    [confirm, navigation, store, t],
-  );
 
   function openPicker() {
     const { query, muscle } = filters;
     navigation.navigate('ExercisePicker', { target: { type: 'library' }, query, muscle });
   }
 
-  function renderOption(option) {
-    const { needsReview, archived } = option.exercise;
-    const tag = needsReview && !archived ? t('library.review.tag') : undefined;
-    return <OptionRow option={option} tag={tag} tagTone="yellow" onPress={openOption} />;
-  }
-
   const addButton = <Button label={t('library.add')} icon="add" onPress={openPicker} />;
 
-  if (options.length === 0) {
+  if (isEmpty) {
     return (
       <Screen header={<BackHeader title={t('library.title')} />}>
         <EmptyState
@@ -85,13 +55,9 @@ export function LibraryScreen({ navigation }) {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <OptionList
-        sections={sections}
-        filters={filters}
-        renderOption={renderOption}
-        ListHeaderComponent={filters.query === '' ? <ReviewBanner /> : null}
-        ListEmptyComponent={<NoMatches filters={filters}>{addButton}</NoMatches>}
-      />
+      <DeferredContent>
+        <LibraryList filters={filters} addButton={addButton} />
+      </DeferredContent>
     </Screen>
   );
 }

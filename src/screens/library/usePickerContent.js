@@ -2,22 +2,24 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectCatalogOptions, selectExerciseOptions } from '../../store/librarySelectors';
-import { selectActiveSession, selectExercisesById, selectRoutineDays } from '../../store/selectors';
+import { selectActiveSession } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectReadiness } from '../../store/todaySelectors';
 import { getPainfulZones } from '../../training/pain';
 import { groupBy } from '../../utils/collections';
+import { selectReplacedExercise, selectTargetDay } from './pickerSelectors';
 
 const NO_PAINS = [];
 
-/** Returns the `subtitle`, the `sections` and `getTag(option)` of the picker for `target`. */
+/** Returns the `sections` and `getTag(option)` of the picker for `target`. */
 export function usePickerContent(target, applyFilters) {
   const { t } = useTranslation();
   const exerciseOptions = useSelector(selectExerciseOptions);
   const catalogOptions = useSelector(selectCatalogOptions);
-  const day = useSelector(selectRoutineDays).find(({ id }) => id === target.dayId);
+  const day = useSelector((state) => selectTargetDay(state, target));
   const replacedExercise = useSelector((state) => selectReplacedExercise(state, target));
   const isForToday = target.type === 'session' || target.type === 'swap';
+  const session = useSelector((state) => (isForToday ? selectActiveSession(state) : null));
   const pains = useSelector((state) => (isForToday ? selectReadiness(state).pains : NO_PAINS));
 
   const sections = useMemo(() => {
@@ -42,17 +44,10 @@ export function usePickerContent(target, applyFilters) {
     if (getPainfulZones(option, pains, 'sharp').length > 0)
       return { tag: t('library.picker.painful'), tagTone: 'red' };
     if (option.exercise?.archived) return { tag: t('library.picker.archived'), tagTone: 'action' };
-    const isInDay = day?.items.some((item) => item.exerciseId === option.key);
-    return isInDay ? { tag: t('library.picker.inDay') } : {};
+    const isOption = ({ exerciseId }) => exerciseId === option.key;
+    if (session?.exercises.some(isOption)) return { tag: t('library.picker.inSession') };
+    return day?.items.some(isOption) ? { tag: t('library.picker.inDay') } : {};
   }
 
-  const subtitle = t(`library.picker.subtitle.${target.type}`, {
-    name: (day ?? replacedExercise)?.name ?? '',
-  });
-  return { subtitle, sections, getTag };
-}
-
-function selectReplacedExercise(state, { sessionExerciseId }) {
-  const replaced = selectActiveSession(state)?.exercises.find(({ id }) => id === sessionExerciseId);
-  return selectExercisesById(state).get(replaced?.exerciseId);
+  return { sections, getTag };
 }

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useScrollProps } from '../../components/useScrollProps';
 import { selectLibraryExercises } from '../../store/librarySelectors';
+import { selectActiveSession } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectTodayDay } from '../../store/todaySelectors';
 import { DayCard } from './DayCard';
@@ -18,10 +20,12 @@ export function DayList({ days, expansion, onAddDay }) {
   const scrollProps = useScrollProps();
   const scrollRef = useAnimatedRef();
   const nextDay = useSelector(selectTodayDay);
+  const isTraining = useSelector((state) => selectActiveSession(state) !== null);
   const exerciseCount = useSelector(selectLibraryExercises).length;
 
   return (
     <Animated.ScrollView ref={scrollRef} {...scrollProps}>
+      {isTraining && <Banner message={t('routine.activeSessionNotice')} />}
       {days.map((day) => (
         <DayCard
           key={day.id}
