@@ -33,7 +33,7 @@ testJourney('an import leads from the empty Today to a jump banner', async ({ op
   await tapButton(page, 'today.skipLabel');
   await tapButton(page, 'today.start');
 
-  const bannerTitle = t('session.jump.title', { weight: '62.5 kg' });
+  const bannerTitle = t('reason.offer.load', { weight: '62.5 kg' });
   await page.getByText(bannerTitle, { exact: true }).filter({ visible: true }).waitFor();
 });
 

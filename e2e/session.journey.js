@@ -1,6 +1,12 @@
+import assert from 'node:assert/strict';
+
 import { buildTwoExerciseData } from '../test/support/builders';
+import { callDevControl } from './support/devControls';
+import { VIEWPORTS } from './support/openAppPage';
 import { checkInAndStart, tapControl, waitForText } from './support/sessionSteps';
 import { testJourney } from './support/testJourney';
+
+const SCROLL_DURATION_MS = 600;
 
 testJourney('pain, Train light, undo and Swap in one session', async ({ openApp }) => {
   const page = await openApp({ data: buildTwoExerciseData() });
@@ -24,7 +30,7 @@ testJourney('pain, Train light, undo and Swap in one session', async ({ openApp 
   await tapControl(page, /^Dumbbell Press/);
   await waitForText(page, 'Instead of Bench Press');
   await tapControl(page, 'All exercises');
-  await page.getByRole('button', { name: 'Bench Press, 1 of 3 sets, Skipped' }).waitFor();
+  await page.getByRole('button', { name: 'Bench Press, 1 of 3 sets, Swapped' }).waitFor();
 });
 
 testJourney(
@@ -40,3 +46,19 @@ testJourney(
     await page.getByRole('button', { name: 'Set 2 done, 60 kg × 9. Edit' }).waitFor();
   },
 );
+
+testJourney('the denied-notifications banner is in view on a small phone', async ({ openApp }) => {
+  const page = await openApp({
+    data: buildTwoExerciseData(),
+    viewport: VIEWPORTS.small,
+    beforeLaunch: (launchPage) => callDevControl(launchPage, 'setPermission', 'denied'),
+  });
+  await checkInAndStart(page, 3);
+
+  await tapControl(page, 'Confirm set');
+  await page.waitForTimeout(SCROLL_DURATION_MS);
+
+  const action = await page.getByRole('button', { name: 'Open settings' }).boundingBox();
+  const header = await page.getByRole('button', { name: 'All exercises' }).boundingBox();
+  assert.ok(action.y > header.y + header.height);
+});

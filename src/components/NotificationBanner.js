@@ -8,7 +8,9 @@ import { selectNotificationStatus } from '../store/selectors';
 import { useAppStore, useSelector } from '../store/StoreContext';
 import { Banner } from './Banner';
 
-function getProblem({ permission, exactAlarmPermission, hasError }) {
+/** Returns 'denied', 'failed' or 'inexact' when notifications would not arrive on time, or null. */
+export function useNotificationProblem() {
+  const { permission, exactAlarmPermission, hasError } = useSelector(selectNotificationStatus);
   if (permission === 'denied') return 'denied';
   if (hasError) return 'failed';
   return permission === 'granted' && exactAlarmPermission === 'denied' ? 'inexact' : null;
@@ -18,7 +20,7 @@ function getProblem({ permission, exactAlarmPermission, hasError }) {
 export function NotificationBanner({ purpose, onDismiss }) {
   const { t } = useTranslation();
   const store = useAppStore();
-  const problem = getProblem(useSelector(selectNotificationStatus));
+  const problem = useNotificationProblem();
   if (!problem) return null;
 
   const action =

@@ -21,3 +21,10 @@ export function describeReason(reason, exercise, { t, format }) {
     zones: zones && describeZones(zones, t),
   });
 }
+
+/** "Jump to 62.5 kg", for a reason with the code 'jump'. */
+export function describeJumpOffer({ params }, exercise, { t, format }) {
+  if (params.jumpWeight === 0) return t('reason.offer.unassisted');
+  const weight = format.formatLoad(params.jumpWeight, exercise, params.unit);
+  return t(exercise.isAssisted ? 'reason.offer.assisted' : 'reason.offer.load', { weight });
+}

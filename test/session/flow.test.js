@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildData, buildExercise, buildTwoExerciseData } from '../support/builders';
+import { buildData, buildExercise, buildSession, buildTwoExerciseData } from '../support/builders';
 import {
   confirmSets,
   finishWithFeel,
@@ -8,6 +8,7 @@ import {
   pressControl,
   readCurrentSet,
   readStoredRecords,
+  typeInField,
 } from '../support/sessionScreen';
 
 const data = buildTwoExerciseData();
@@ -96,4 +97,24 @@ test('a session abandoned in the background gives way to Today', async () => {
   await act(() => clock.advance(13 * 3_600_000));
 
   expect(screen.queryByRole('button', { name: 'Confirm set' })).toBeNull();
+});
+
+test('Up next names the jump that the exercise will offer', async () => {
+  const sessions = [buildSession({ exercises: [{ exerciseId: 'row', sets: '50×12,12,12' }] })];
+
+  await openSession({ data: buildTwoExerciseData({ sessions }) });
+
+  expect(screen.getByLabelText('Up next: Barbell Row, Jump to 52.5 kg')).toBeOnTheScreen();
+});
+
+test('the summary of a day without progress lists an exercise that has no highlight', async () => {
+  const sessions = [buildSession({ sets: '60×10,9,8' })];
+  await openSession({ data: buildTwoExerciseData({ sessions }) });
+  await confirmSets(3);
+  await typeInField('Weight', '50');
+  await confirmSets(1);
+
+  await finishWithFeel();
+
+  expect(screen.getByText('60 kg × 10, 9, 8')).toBeOnTheScreen();
 });

@@ -54,6 +54,16 @@ test('reports a jump earned for next time', async () => {
   expect(screen.getByText('Next time: jump to 62.5 kg')).toBeOnTheScreen();
 });
 
+test('reports the last step of an assisted exercise as no assistance', async () => {
+  await openSummary({
+    lastSets: '2.5×10,9,8',
+    sets: '2.5×12,12,12',
+    exercise: { isAssisted: true },
+  });
+
+  expect(screen.getByText('Next time: no assistance')).toBeOnTheScreen();
+});
+
 test('reports the jump of an assisted exercise as less help', async () => {
   await openSummary({ lastSets: '30×10,9,8', sets: '30×12,12,12', exercise: { isAssisted: true } });
 

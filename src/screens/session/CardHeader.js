@@ -15,6 +15,7 @@ export function CardHeader({ sessionExercise, exercise, onOpenMenu }) {
   const original = useExercise(sessionExercise.substitutedFromId);
   const prescription = formatItem({ ...sessionExercise.item, sets: sessionExercise.plannedSets });
   const cue = t('session.cue', { range: formatRange(REPS_IN_RESERVE.min, REPS_IN_RESERVE.max) });
+  const subtitlesByStatus = { planned: `${prescription} · ${cue}`, light: t('session.lightCue') };
 
   return (
     <View style={styles.header}>
@@ -37,7 +38,7 @@ export function CardHeader({ sessionExercise, exercise, onOpenMenu }) {
         />
       </View>
       <AppText variant="detail" color="textSubtle">
-        {sessionExercise.status === 'light' ? t('session.lightCue') : `${prescription} · ${cue}`}
+        {subtitlesByStatus[sessionExercise.status] ?? prescription}
       </AppText>
     </View>
   );

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
+import { describeJumpOffer } from '../../i18n/describeReason';
 import { useFormat } from '../../i18n/useFormat';
 import { answerJump } from '../../store/sessionExerciseActions';
 import { useAppStore } from '../../store/StoreContext';
@@ -14,8 +15,8 @@ export function JumpBanner({ sessionExercise, exercise }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const styles = useStyles(createStyles);
-  const { formatLoad, formatWeight } = useFormat();
-  const { repMin, repMax, weight, jumpWeight, unit } = sessionExercise.reason.params;
+  const format = useFormat();
+  const { repMin, repMax, weight, unit } = sessionExercise.reason.params;
   const suffix = weight === 0 ? 'Unloaded' : '';
 
   function handleAnswer(isAccepted) {
@@ -28,16 +29,14 @@ export function JumpBanner({ sessionExercise, exercise }) {
       <View style={styles.titleRow}>
         <Icon name="arrow-up-circle" color="green" size={24} />
         <AppText variant="heading" color="green" style={styles.title}>
-          {t(exercise.isAssisted ? 'session.jump.titleAssisted' : 'session.jump.title', {
-            weight: formatLoad(jumpWeight, exercise, unit),
-          })}
+          {describeJumpOffer(sessionExercise.reason, exercise, { t, format })}
         </AppText>
       </View>
       <AppText variant="detail" color="textSubtle">
         {t(`session.jump.message${suffix}`, {
           repMin,
           repMax,
-          weight: formatLoad(weight, exercise, unit),
+          weight: format.formatLoad(weight, exercise, unit),
         })}
       </AppText>
       <ButtonRow style={styles.buttons}>
@@ -50,7 +49,7 @@ export function JumpBanner({ sessionExercise, exercise }) {
         <Button
           variant="surface"
           isCompact
-          label={t(`session.jump.keep${suffix}`, { weight: formatWeight(weight, unit) })}
+          label={t(`session.jump.keep${suffix}`, { weight: format.formatWeight(weight, unit) })}
           onPress={() => handleAnswer(false)}
         />
       </ButtonRow>

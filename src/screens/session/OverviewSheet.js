@@ -8,12 +8,18 @@ import { Pill } from '../../components/Pill';
 import { useFormat } from '../../i18n/useFormat';
 import { showExercise } from '../../store/sessionExerciseActions';
 import { useAppStore } from '../../store/StoreContext';
-import { getCurrentExercise, getPendingRows, isJumpPending } from '../../training/session/progress';
+import {
+  findSubstitute,
+  getCurrentExercise,
+  getPendingRows,
+  isJumpPending,
+} from '../../training/session/progress';
 import { closeBefore } from './closeBefore';
 import { useExercise } from './useExercise';
 
 const BADGES = {
   skipped: { tone: 'neutral' },
+  swapped: { tone: 'neutral' },
   setAside: { tone: 'red', icon: 'bandage' },
   done: { tone: 'green', icon: 'checkmark' },
   now: { tone: 'action' },
@@ -21,11 +27,12 @@ const BADGES = {
   jump: { tone: 'green', icon: 'arrow-up' },
 };
 
-function getBadgeName(sessionExercise, isCurrent) {
+function getBadgeName(session, sessionExercise) {
   const { status } = sessionExercise;
-  if (status === 'skipped' || status === 'setAside') return status;
+  if (status === 'skipped') return findSubstitute(session, sessionExercise) ? 'swapped' : 'skipped';
+  if (status === 'setAside') return 'setAside';
   if (getPendingRows(sessionExercise).length === 0) return 'done';
-  if (isCurrent) return 'now';
+  if (sessionExercise === getCurrentExercise(session)) return 'now';
   if (status === 'light') return 'light';
   return isJumpPending(sessionExercise) ? 'jump' : null;
 }
@@ -47,7 +54,7 @@ export function OverviewSheet({ session, onDiscard, onClose }) {
           <OverviewRow
             key={sessionExercise.id}
             sessionExercise={sessionExercise}
-            isCurrent={sessionExercise === getCurrentExercise(session)}
+            badgeName={getBadgeName(session, sessionExercise)}
             onPress={closeBefore(onClose, () => showExercise(store, sessionExercise.id))}
           />
         ))}
@@ -69,12 +76,11 @@ export function OverviewSheet({ session, onDiscard, onClose }) {
   );
 }
 
-function OverviewRow({ sessionExercise, isCurrent, onPress }) {
+function OverviewRow({ sessionExercise, badgeName, onPress }) {
   const { t } = useTranslation();
   const { formatPlan } = useFormat();
   const exercise = useExercise(sessionExercise.exerciseId);
   const { rows, sets } = sessionExercise;
-  const badgeName = getBadgeName(sessionExercise, isCurrent);
   const badgeLabel = badgeName && t(`session.overview.${badgeName}`);
   const subtitle =
     sets.length > 0

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
-import { NotificationBanner } from '../../components/NotificationBanner';
+import { NotificationBanner, useNotificationProblem } from '../../components/NotificationBanner';
 import { useScrollProps } from '../../components/useScrollProps';
 import { useStyles } from '../../theme/ThemeContext';
 import { getCurrentExercise, getLoggedSetCount } from '../../training/session/progress';
@@ -17,14 +17,15 @@ export function SessionBody({ session, isComplete }) {
   const pageProps = useScrollProps();
   const [isBannerDismissed, setIsBannerDismissed] = useState(false);
   const current = getCurrentExercise(session);
-  const { contentRef, editorProps, scrollProps } = useEditorScroll(current.id);
   const setCount = getLoggedSetCount(session);
+  const isBannerVisible = useNotificationProblem() !== null && setCount > 0 && !isBannerDismissed;
+  const { contentRef, editorProps, scrollProps } = useEditorScroll(current.id, isBannerVisible);
   const layoutKey = [current.id, current.status, current.isJumpAnswered, setCount].join();
 
   return (
     <ScrollView {...pageProps} {...scrollProps}>
       <DoubleTapGuard ref={contentRef} layoutKey={layoutKey} style={styles.content}>
-        {setCount > 0 && !isBannerDismissed && (
+        {isBannerVisible && (
           <NotificationBanner purpose="rest" onDismiss={() => setIsBannerDismissed(true)} />
         )}
         <LastSetCard session={session} current={current} />

@@ -4,26 +4,31 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { describeJumpOffer } from '../../i18n/describeReason';
 import { useFormat } from '../../i18n/useFormat';
 import { showExercise } from '../../store/sessionExerciseActions';
 import { useAppStore } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
-import { getNextExercise, getPendingRows } from '../../training/session/progress';
+import { getNextExercise, getPendingRows, isJumpPending } from '../../training/session/progress';
 import { useExercise } from './useExercise';
+
+function describeNumbers(sessionExercise, exercise, { t, format }) {
+  if (sessionExercise.status === 'setAside') return t('session.overview.setAside');
+  return isJumpPending(sessionExercise)
+    ? describeJumpOffer(sessionExercise.reason, exercise, { t, format })
+    : format.formatPlan(getPendingRows(sessionExercise), exercise);
+}
 
 export function UpNextCard({ session, current }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const styles = useStyles(createStyles);
-  const { formatPlan } = useFormat();
+  const format = useFormat();
   const next = getNextExercise(session, current.id);
   const exercise = useExercise(next?.exerciseId);
   if (!next) return null;
 
-  const numbers =
-    next.status === 'setAside'
-      ? t('session.overview.setAside')
-      : formatPlan(getPendingRows(next), exercise);
+  const numbers = describeNumbers(next, exercise, { t, format });
 
   return (
     <Card

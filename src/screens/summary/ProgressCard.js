@@ -18,7 +18,7 @@ function getOutcome(entries, light) {
   return leadingType === 'firstPerformance' ? 'first' : 'steady';
 }
 
-/** What `session` earned. Without any highlight it lists the sets done, so it is never empty. */
+/** What `session` earned. Without progress it lists every exercise done, so it is never empty. */
 export function ProgressCard({ session, light }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -42,7 +42,9 @@ export function ProgressCard({ session, light }) {
     );
   }
 
-  function renderSets({ id, exerciseId, sets }) {
+  function renderExercise({ id, exerciseId, sets }) {
+    const entry = entries.find(({ sessionExercise }) => sessionExercise.id === id);
+    if (entry) return renderHighlights(entry);
     const exercise = exercisesById.get(exerciseId);
     const lines = [format.formatSets(sets, exercise)];
     return <HighlightRow key={id} title={exercise.name} lines={lines} icon="checkmark" />;
@@ -55,9 +57,9 @@ export function ProgressCard({ session, light }) {
         color={isProgress ? 'green' : 'actionText'}
       />
       {!isProgress && <AppText>{t(`summary.outcome.${outcome}.message`)}</AppText>}
-      {entries.length > 0
+      {isProgress
         ? entries.map(renderHighlights)
-        : session.exercises.filter(({ sets }) => sets.length > 0).map(renderSets)}
+        : session.exercises.filter(({ sets }) => sets.length > 0).map(renderExercise)}
     </Card>
   );
 }

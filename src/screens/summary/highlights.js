@@ -21,15 +21,17 @@ export function getLeadingType(highlights) {
   return TYPES_BY_RANK.find((type) => highlights.some((highlight) => highlight.type === type));
 }
 
-function getMessageName({ type, isRecord }, exercise) {
-  if (exercise.isAssisted && LOAD_CHANGE_TYPES.includes(type)) return `${type}Assisted`;
+function getMessageName({ type, isRecord }, weight, exercise) {
+  if (exercise.isAssisted && LOAD_CHANGE_TYPES.includes(type)) {
+    return weight === 0 ? `${type}Unassisted` : `${type}Assisted`;
+  }
   return isRecord ? `${type}Record` : type;
 }
 
 export function describeHighlight(highlight, exercise, { t, format }) {
   const { set, rows, repCount } = highlight;
   const { weight, unit } = set ?? highlight;
-  return t(`summary.highlight.${getMessageName(highlight, exercise)}`, {
+  return t(`summary.highlight.${getMessageName(highlight, weight, exercise)}`, {
     count: repCount,
     weight: unit && format.formatLoad(weight, exercise, unit),
     set: set && format.formatSet(set, exercise),

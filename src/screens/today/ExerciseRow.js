@@ -5,16 +5,16 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
-import { describeReason, describeZones } from '../../i18n/describeReason';
+import { describeJumpOffer, describeReason, describeZones } from '../../i18n/describeReason';
 import { useFormat } from '../../i18n/useFormat';
 import { useStyles } from '../../theme/ThemeContext';
 import { getPainfulZones, getUnreviewedZones } from '../../training/pain';
 
-function getReasonPill({ code, params }, exercise, { t, format }) {
+function getReasonPill(reason, exercise, { t, format }) {
+  const { code } = reason;
   if (code === 'setAside') return { tone: 'red', icon: 'bandage', label: t('today.setAside') };
   if (code !== 'jump') return null;
-  const weight = format.formatLoad(params.jumpWeight, exercise, params.unit);
-  const label = t(exercise.isAssisted ? 'today.jumpToAssisted' : 'today.jumpTo', { weight });
+  const label = describeJumpOffer(reason, exercise, { t, format });
   return { tone: 'green', icon: 'arrow-up', label };
 }
 
