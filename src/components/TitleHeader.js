@@ -4,6 +4,9 @@ import { useStyles } from '../theme/ThemeContext';
 import { MAX_CONTROL_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 
+/** A longer title, such as the name of a routine day, is set smaller so that more of it fits. */
+const LARGE_TITLE_MAX_LENGTH = 20;
+
 /** The large header of a tab's first screen. */
 export function TitleHeader({ overline, title, trailing }) {
   const styles = useStyles(createStyles);
@@ -17,7 +20,7 @@ export function TitleHeader({ overline, title, trailing }) {
           </AppText>
         )}
         <AppText
-          variant="title"
+          variant={title?.length > LARGE_TITLE_MAX_LENGTH ? 'heading' : 'title'}
           role="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
