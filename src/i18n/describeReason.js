@@ -2,8 +2,8 @@ const JUMP_CODES = ['jump', 'jumpAccepted', 'jumpKept'];
 
 function getMessageName({ code, params }, exercise) {
   if (!JUMP_CODES.includes(code)) return code;
-  if (exercise.isAssisted) return `${code}Assisted`;
-  return params.weight === 0 ? `${code}Unloaded` : code;
+  if (exercise.isAssisted) return `variant.${code}Assisted`;
+  return params.weight === 0 ? `variant.${code}Unloaded` : code;
 }
 
 /** "Lower back, Knee" */

@@ -57,7 +57,7 @@ describe('the sentence of the rule', () => {
   const { t } = createI18n('en');
   const format = { formatWeight: (weight, unit) => `${weight} ${unit}` };
   const subject = { exercise: buildExercise(), item: buildItem() };
-  const messageOnlyNames = ['change', 'jumpAssisted', 'jumpUnloaded'];
+  const messageOnlyNames = ['change', 'offer', 'variant'];
   const codes = Object.keys(en.reason).filter((name) => !messageOnlyNames.includes(name));
 
   test.each(codes)('has no missing key or parameter for the code %s', (code) => {

@@ -151,7 +151,7 @@ test('returns a backup or an error whichever field is replaced by any JSON value
 });
 
 test('knows every reason code that has a message', () => {
-  const { change, jumpAssisted, jumpUnloaded, ...messagesByCode } = reasonMessages;
+  const { change, offer, variant, ...messagesByCode } = reasonMessages;
 
   expect(Object.keys(REASON_PARAM_NAMES).sort()).toEqual(Object.keys(messagesByCode).sort());
 });
