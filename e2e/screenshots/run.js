@@ -5,6 +5,7 @@
  * Writes screenshots/<area>/<scene>-<variant>.png and the contact sheets screenshots/<area>-N.png.
  */
 import { mkdir, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -17,6 +18,7 @@ import { loadScenes } from './loadScenes';
 import { writeContactSheets } from './writeContactSheets';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+const CONCURRENCY = availableParallelism();
 
 const FLAGS = {
   quick: { type: 'boolean' },
@@ -26,22 +28,26 @@ const FLAGS = {
   scale: { type: 'string', default: '1' },
 };
 
+async function captureVariant(environment, scene, variant) {
+  const label = [scene.name, variant.size, variant.language, variant.theme].join('-');
+  const capture = await captureScene(environment, scene, variant);
+  await writeFile(path.join(OUTPUT_DIRECTORY, scene.area, `${label}.png`), capture.image);
+  for (const problem of capture.problems) {
+    console.error(`${scene.area}/${label}: ${problem}`);
+    process.exitCode = 1;
+  }
+  return { ...capture, label };
+}
+
 async function captureArea(environment, { area, scenes, variants }) {
   const areaDirectory = path.join(OUTPUT_DIRECTORY, area);
   await mkdir(areaDirectory, { recursive: true });
 
+  const jobs = scenes.flatMap((scene) => variants.map((variant) => [scene, variant]));
   const captures = [];
-  for (const scene of scenes) {
-    for (const variant of variants) {
-      const label = [scene.name, variant.size, variant.language, variant.theme].join('-');
-      const capture = await captureScene(environment, scene, variant);
-      await writeFile(path.join(areaDirectory, `${label}.png`), capture.image);
-      captures.push({ ...capture, label });
-      for (const problem of capture.problems) {
-        console.error(`${area}/${label}: ${problem}`);
-        process.exitCode = 1;
-      }
-    }
+  for (let index = 0; index < jobs.length; index += CONCURRENCY) {
+    const batch = jobs.slice(index, index + CONCURRENCY);
+    captures.push(...(await Promise.all(batch.map((job) => captureVariant(environment, ...job)))));
   }
 
   const sheetPaths = await writeContactSheets(environment.browser, captures, areaDirectory);
