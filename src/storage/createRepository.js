@@ -23,6 +23,9 @@ export function createRepository({ storage, clock, onStatusChange }) {
   let savedData = null;
   // Records whose parent is missing or unreadable. They stay in their document when it is rewritten.
   let orphanDocuments = new Map();
+  // Sessions that were loaded without some of their records. They look empty and may be dropped
+  // from the data for it, so they come back when their month is read.
+  let partialSessions = [];
 
   function updateStatus(changes) {
     status = { ...status, ...changes };
@@ -31,6 +34,11 @@ export function createRepository({ storage, clock, onStatusChange }) {
 
   function isKeyBlocked(key) {
     return [ALL_KEYS, ...getDependentKeys(key)].some((k) => status.unreadableKeys.includes(k));
+  }
+
+  function selectPartialSessions(sessions) {
+    if (status.unreadableKeys.length === 0) return [];
+    return sessions.filter(({ startedAt }) => isKeyBlocked(`sessions:${startedAt.slice(0, 7)}`));
   }
 
   function handleWriteResult(isSuccess) {
@@ -58,6 +66,7 @@ export function createRepository({ storage, clock, onStatusChange }) {
     const result = await readDocuments(storage, [ALL_KEYS]);
     applyReadResult(result);
     ({ data: savedData, orphanDocuments } = joinDocuments(result.documents, defaultSettings));
+    partialSessions = selectPartialSessions(savedData.sessions);
     return savedData;
   }
 
@@ -82,9 +91,11 @@ export function createRepository({ storage, clock, onStatusChange }) {
     const isSuperseded = status.unreadableKeys !== unreadableKeys;
     if (isSuperseded) return;
     applyReadResult(result);
+    const sessions = unionById(savedData.sessions, partialSessions);
+    partialSessions = selectPartialSessions(partialSessions);
     if (result.documents.size === 0) return;
 
-    const documents = getChangedDocuments(EMPTY_DATA, savedData);
+    const documents = getChangedDocuments(EMPTY_DATA, { ...savedData, sessions });
     orphanDocuments.forEach((records, key) => {
       documents.set(key, unionById(documents.get(key) ?? [], records));
     });
@@ -93,6 +104,7 @@ export function createRepository({ storage, clock, onStatusChange }) {
     });
     const joined = joinDocuments(documents, savedData.settings);
     orphanDocuments = joined.orphanDocuments;
+    partialSessions = selectPartialSessions(joined.data.sessions);
     onRecover(joined.data);
   }
 
@@ -100,6 +112,7 @@ export function createRepository({ storage, clock, onStatusChange }) {
   function deleteAll(emptyData) {
     savedData = emptyData;
     orphanDocuments = new Map();
+    partialSessions = [];
     writer.queueDeletion();
     updateStatus({ unreadableKeys: [], corruptKeys: [] });
     return flush();

@@ -4,9 +4,10 @@ import { finishSession, startSession } from '../../src/store/sessionActions';
 import { updateSettings } from '../../src/store/settingsActions';
 import { retryStorage } from '../../src/store/storageActions';
 import { getLoggedSetCount } from '../../src/training/session/progress';
+import { DAY_MS } from '../../src/utils/time';
 import { buildTwoExerciseData } from '../support/builders';
 import { createFakeStorage } from '../support/createFakeStorage';
-import { logSet, saveRatings } from '../support/sessionDriver';
+import { logSet, saveRatings, startTraining } from '../support/sessionDriver';
 import { flushPromises, restartStore, startStore } from '../support/startStore';
 
 /** Holds one session of six sets in January 2027. */
@@ -142,3 +143,20 @@ test('data with a newer format version is not written at all', async () => {
   expect(store.getState().storageStatus.hasNewerFormat).toBe(true);
   expect(storage.entries).toEqual(entriesBefore);
 });
+
+test.each(['sessionExercises:2027-01', 'setLogs:2027-01'])(
+  'an unfinished session keeps its set when %s is unreadable at the next launch',
+  async (key) => {
+    const firstStore = await startTraining();
+    logSet(firstStore);
+    await flushPromises();
+    const { storage, clock } = firstStore.services;
+    storage.failReads(key);
+    const store = await startStore({ storage, now: clock.now() + DAY_MS });
+
+    storage.clearFailures();
+    await retryStorage(store);
+
+    expect(listSetCounts(await restartStore(store))).toEqual([1, 6]);
+  },
+);
