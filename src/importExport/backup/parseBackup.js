@@ -1,10 +1,13 @@
 import { FORMAT_VERSION } from '../../constants/records';
 import { assignOrder } from '../../utils/collections';
 import { nestSessions, sortCheckIns, sortSessions } from '../../utils/sessionRecords';
-import { runToCompletion } from '../progress';
+import { runToCompletion, scaleProgress, visitInChunks } from '../progress';
 import { createErrorResult } from '../results';
 import { BACKUP_APP_NAME } from './exportBackup';
 import { findInvalidPath } from './validateBackup';
+
+const VALIDATION_RANGE = [0, 0.9];
+const SORT_CHUNKS = { chunkSize: 200, range: [0.9, 1] };
 
 /** True when `text` starts like JSON, so that a truncated backup is not taken for a CSV. */
 export function isJsonText(text) {
@@ -24,12 +27,13 @@ function sortByOrder(records) {
   return assignOrder([...records].sort((a, b) => a.order - b.order));
 }
 
-function toStoreData(file) {
+function* toStoreData(file) {
   const { sessions } = nestSessions(file);
-  for (const session of sessions) {
+  yield SORT_CHUNKS.range[0];
+  yield* visitInChunks(sessions, SORT_CHUNKS, (session) => {
     session.exercises = sortByOrder(session.exercises);
     session.exercises.forEach(({ sets }) => sets.sort((a, b) => a.index - b.index));
-  }
+  });
   const routineDays = file.routineDays.map((day) => ({ ...day, items: sortByOrder(day.items) }));
   return {
     settings: file.settings,
@@ -57,9 +61,12 @@ export function* parseBackupInSteps(text) {
   if (Number.isInteger(formatVersion) && formatVersion > FORMAT_VERSION) {
     return createErrorResult('newerBackup', { formatVersion });
   }
-  const path = formatVersion === FORMAT_VERSION ? yield* findInvalidPath(file) : 'formatVersion';
+  if (formatVersion !== FORMAT_VERSION) {
+    return createErrorResult('damagedBackup', { path: 'formatVersion' });
+  }
+  const path = yield* scaleProgress(findInvalidPath(file), VALIDATION_RANGE);
   if (path !== null) return createErrorResult('damagedBackup', { path });
-  return { backup: { exportedAt: file.exportedAt, data: toStoreData(file) } };
+  return { backup: { exportedAt: file.exportedAt, data: yield* toStoreData(file) } };
 }
 
 /** Runs `parseBackupInSteps` without pausing. */

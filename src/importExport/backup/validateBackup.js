@@ -10,6 +10,7 @@ import {
 import { TimestampSchema } from './valueSchemas';
 
 const CHUNK_SIZE = 500;
+const PARSE_CONFIG = { abortEarly: true };
 
 /** Each collection comes after those that it refers to. */
 const COLLECTION_NAMES = [
@@ -29,7 +30,7 @@ const EnvelopeSchema = v.object({
 
 /** Returns the dotted path of the first invalid field, '' for `value` as a whole, or null. */
 function findInvalidField(schema, value) {
-  const { issues } = v.safeParse(schema, value, { abortEarly: true });
+  const { issues } = v.safeParse(schema, value, PARSE_CONFIG);
   return issues ? (v.getDotPath(issues[0]) ?? '') : null;
 }
 

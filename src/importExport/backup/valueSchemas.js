@@ -1,23 +1,27 @@
+// A backup holds about a million values. One predicate is much faster than a `v.pipe` of checks.
+
 import * as v from 'valibot';
 
 import { UNITS, ZONES } from '../../constants/exercise';
 import { LIMITS } from '../../constants/limits';
-import { toIsoString } from '../../utils/time';
 
-const TIMESTAMP_LENGTH = 'YYYY-MM-DDTHH:mm:ss.sssZ'.length;
+const TIMESTAMP =
+  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const SHORTEST_MONTH_DAYS = 28;
 
 /** Records are sorted and filed by this text, so it must be exactly what `toISOString` writes. */
-function isTimestamp(text) {
-  const time = Date.parse(text);
-  return text.length === TIMESTAMP_LENGTH && !Number.isNaN(time) && toIsoString(time) === text;
+function isTimestamp(value) {
+  if (typeof value !== 'string' || !TIMESTAMP.test(value)) return false;
+  if (Number(value.slice(8, 10)) <= SHORTEST_MONTH_DAYS) return true;
+  return new Date(value).toJSON() === value;
 }
 
 export function createNumberSchema({ min, max }) {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+  return v.custom((value) => Number.isFinite(value) && value >= min && value <= max);
 }
 
 export function createIntegerSchema({ min, max }) {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+  return v.custom((value) => Number.isSafeInteger(value) && value >= min && value <= max);
 }
 
 export function createTextSchema({ min, max }) {
@@ -27,20 +31,20 @@ export function createTextSchema({ min, max }) {
   );
 }
 
-export const IdSchema = v.pipe(v.string(), v.nonEmpty());
+export const IdSchema = v.custom((value) => typeof value === 'string' && value !== '');
 export const NameSchema = createTextSchema(LIMITS.nameLength);
-export const TimestampSchema = v.pipe(v.string(), v.check(isTimestamp));
+export const TimestampSchema = v.custom(isTimestamp);
 export const DateSchema = v.pipe(
   v.string(),
   v.check((date) => isTimestamp(`${date}T00:00:00.000Z`)),
 );
-export const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+export const CountSchema = createIntegerSchema({ min: 0, max: Infinity });
 export const UnitSchema = v.picklist(UNITS);
 export const ZoneSchema = v.picklist(ZONES);
 export const WeightSchema = createNumberSchema(LIMITS.weight);
 
 /** A weight that the app suggested. LIMITS bounds only what the lifter enters. */
-export const SuggestedWeightSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
+export const SuggestedWeightSchema = createNumberSchema({ min: 0, max: Infinity });
 
 /** The fields that a routine item shares with the copy in a session exercise. */
 export const ItemSchema = v.pipe(
