@@ -107,6 +107,33 @@ test('treats a file whose times are all midnight as date-only', () => {
   expect(session.isDateOnly).toBe(true);
 });
 
+test('treats a start at 00:00:00 as date-only among sessions that have times', () => {
+  const lines = [STRONG_HEADER, MONDAY_ROW, FRIDAY_ROW.replace('18:30:12', '00:00:00')];
+
+  const [friday, monday] = previewLines(lines).sessions;
+
+  expect(friday).toMatchObject({ date: '2025-05-23', isDateOnly: true });
+  expect(monday.isDateOnly).toBeUndefined();
+});
+
+test('keeps an end at midnight', () => {
+  const [session] = previewLines([
+    'title,start_time,end_time,exercise_title,weight_kg,reps',
+    'Push,"19 May 2025, 23:00","20 May 2025, 00:00",Bench Press,60,8',
+  ]).sessions;
+
+  expect(session.endedAt).toBe(new Date(2025, 4, 20).toISOString());
+});
+
+test.each(['Number of sets', '# of sets', 'Nº de series', 'Núm. series'])(
+  'reads the column "%s" as a count of sets',
+  (header) => {
+    const preview = previewLines([`${SHEET_HEADER},${header}`, '2025-05-19,Squat,60,8,3']);
+
+    expect(preview.setCount).toBe(3);
+  },
+);
+
 test('gives a date-only row the same day and id in Los Angeles and in Auckland', () => {
   const losAngeles = importSessionIn('America/Los_Angeles', '2025-05-19,Squat,60,8');
   const auckland = importSessionIn('Pacific/Auckland', '2025-05-19,Squat,60,8');
@@ -164,6 +191,18 @@ describe('duplicates', () => {
     const stored = storeLines([STRONG_HEADER, MONDAY_ROW.replace('60,8', '62.5,8')]);
 
     expect(previewLines([STRONG_HEADER, MONDAY_ROW], stored).sessions).toEqual([]);
+  });
+
+  test('recognizes a workout that another app logged under another name and time', () => {
+    const lines = [SHEET_HEADER, '2025-05-19,Bench Press,60,8'];
+
+    expect(previewLines(lines, storeLines([STRONG_HEADER, MONDAY_ROW])).sessions).toEqual([]);
+  });
+
+  test('adds a log of the same date whose equal sets are of another exercise', () => {
+    const stored = storeLines([SHEET_HEADER, '2025-05-19,Pull Up,0,10']);
+
+    expect(previewLines([SHEET_HEADER, '2025-05-19,Dip,0,10'], stored).sessions).toHaveLength(1);
   });
 
   test('adds an identical second workout of the same day', () => {

@@ -2,9 +2,11 @@ import { isSessionExpired, toAbandonedSession } from '../../training/session/clo
 import { getLoggedSetCount } from '../../training/session/progress';
 import { indexById } from '../../utils/collections';
 import { sortSessions } from '../../utils/sessionRecords';
+import { excludeStoredSessions } from '../sessions/excludeStoredSessions';
 import { mapSessionExercises } from './redirectReferences';
 
 const isActive = (session) => session.state === 'active';
+const isImported = (session) => session.source === 'import';
 
 /** Undoing or deleting the last set also clears these fields; losing a document does not. */
 function hasLostSets({ sets, startedAt, status }) {
@@ -24,6 +26,16 @@ function repairSession(session, fileSession) {
   });
 }
 
+/** A session that went through a CSV has another id than its original. Either may be stored. */
+function excludeCsvCopies(fileSessions, storedSessions) {
+  const importedSessions = fileSessions.filter(isImported);
+  const loggedSessions = fileSessions.filter((session) => !isImported(session));
+  return [
+    ...excludeStoredSessions(loggedSessions, storedSessions.filter(isImported)),
+    ...excludeStoredSessions(importedSessions, storedSessions),
+  ];
+}
+
 /** Returns the merged `sessions`, the `newSessions` among them and `repairedSessionCount`. */
 export function mergeSessions(storedSessions, fileSessions, now) {
   const storedById = indexById(storedSessions);
@@ -32,7 +44,10 @@ export function mergeSessions(storedSessions, fileSessions, now) {
     fileById.has(session.id) ? repairSession(session, fileById.get(session.id)) : session,
   );
 
-  const unknownSessions = fileSessions.filter(({ id }) => !storedById.has(id));
+  const unknownSessions = excludeCsvCopies(
+    fileSessions.filter(({ id }) => !storedById.has(id)),
+    storedSessions.filter(({ id }) => !fileById.has(id)),
+  );
   const activeSession =
     storedSessions.find(isActive) ??
     unknownSessions.find((session) => isActive(session) && !isSessionExpired(session, now));

@@ -40,7 +40,7 @@ const COLUMN_ALIASES = {
   setOrder: ['set order', 'orden de la serie', 'reihenfolge festlegen', 'ordre de la serie'],
   setType: ['set type', 'kind', 'tipo de serie', 'set', 'serie'],
   isWarmup: ['iswarmup', 'is warmup', 'warmup', 'warm up', 'calentamiento'],
-  setCount: ['sets', 'series'],
+  setCount: ['sets', 'series', 'set count'],
   weight: ['weight', 'peso', 'gewicht', 'poids', 'load', 'carga'],
   unit: ['weight unit', 'unit', 'units', 'unidad', 'unidades', 'unidad de peso'],
   reps: ['reps', 'rep', 'repetitions', 'repeticiones', 'repes', 'wiederh', 'wiederholungen'],
@@ -61,10 +61,14 @@ const STRONG_IOS_COLUMNS = {
   reps: 6,
 };
 
+// "Number of sets", "# of sets" and "Nº de series" are the column "sets".
+const COUNT_PREFIX = /^((n|no|nr|nro|num|number|numero) )?(of |de )?(?=sets$|series$|rep)/;
+
 function getHeaderKey(cell) {
   return getSearchKey(cell.replace(/([a-z])([A-Z])(?=[a-z])/g, '$1 $2'))
     .replace(/[^a-z0-9]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(COUNT_PREFIX, '');
 }
 
 /** Splits a header such as `weight kg`, `peso en kg` or `kg` into its name and its unit. */

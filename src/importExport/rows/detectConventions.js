@@ -7,6 +7,7 @@ import {
   formatCalendarDate,
   hasTimesOfDay,
   isAmbiguousDate,
+  isLocalMidnight,
   resolveDate,
 } from '../values/resolveDates';
 
@@ -24,7 +25,8 @@ function createDateOrderQuestion(dateTexts, readDate) {
 
 /**
  * Decides from all its cells how the file writes dates and numbers. Returns `{ question }`, or
- * `{ readTime, readWeight }`, which turn a cell into the result of `resolveDate` or `parseWeight`.
+ * `{ readStart, readEnd, readWeight }`, which turn a cell into the result of `resolveDate` or
+ * `parseWeight`.
  */
 export function detectConventions({ dateTexts, weightTexts, delimiter, answers }) {
   const readDate = memoize(parseDate);
@@ -36,12 +38,18 @@ export function detectConventions({ dateTexts, weightTexts, delimiter, answers }
 
   const hasTimes = hasTimesOfDay(dates);
   const decimalMark = detectDecimalMark(weightTexts) ?? (delimiter === ';' ? ',' : '.');
+  const getOrder = (date) => dateOrder ?? (date.dayFirst ? 'dayFirst' : 'monthFirst');
   return {
-    readTime: memoize((text) => {
+    // Strong writes 00:00:00 for a workout that was entered without a time.
+    readStart(text) {
       const date = readDate(text);
-      const order = dateOrder ?? (date?.dayFirst ? 'dayFirst' : 'monthFirst');
-      return resolveDate(date, { dateOrder: order, hasTimes });
-    }),
+      const isTimed = date && hasTimes && !isLocalMidnight(date);
+      return date && resolveDate(date, { dateOrder: getOrder(date), hasTimes: isTimed });
+    },
+    readEnd(text) {
+      const date = parseDate(text);
+      return date && resolveDate(date, { dateOrder: getOrder(date), hasTimes });
+    },
     readWeight: memoize((text) => parseWeight(text, decimalMark)),
   };
 }

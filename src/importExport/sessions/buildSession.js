@@ -1,11 +1,5 @@
 import { groupBy } from '../../utils/collections';
-import { MINUTE_MS, toIsoString } from '../../utils/time';
-import { createStableId } from '../createStableId';
-
-/** Seconds are left out, because a spreadsheet drops them when it saves the file. */
-export function getBaseSessionId({ start, nameKey }) {
-  return createStableId('s', `${Math.floor(start.wallClock / MINUTE_MS)}|${nameKey}`);
-}
+import { toIsoString } from '../../utils/time';
 
 function buildSets(rows, sessionExerciseId) {
   const sets = [];

@@ -10,9 +10,9 @@ import { parseFeel, parseSessionState } from '../values/parseLabels';
 const CHUNKS = { chunkSize: 2000, range: PROGRESS_RANGES.sessions };
 
 /** Returns null for a missing duration and for that of a workout that was left running. */
-function readDuration(cells, start, { readTime, readDurationText }) {
+function readDuration(cells, start, { readEnd, readDurationText }) {
   if (start.isDateOnly) return null;
-  const end = cells.endText ? readTime(cells.endText) : null;
+  const end = cells.endText ? readEnd(cells.endText) : null;
   const duration = end ? end.timestamp - start.timestamp : readDurationText(cells.durationText);
   return duration > 0 && duration <= ABANDON_AFTER_HOURS * HOUR_MS ? duration : null;
 }
@@ -21,7 +21,8 @@ function readDuration(cells, start, { readTime, readDurationText }) {
  * Fills in each row's weight and groups the valid rows by start time and workout name. Returns
  * `[{ start, name, nameKey, duration, feel, state, rows }]`, oldest first.
  */
-export function* groupWorkouts({ rows, conventions: { readTime, readWeight }, skipLog }) {
+export function* groupWorkouts({ rows, conventions, skipLog }) {
+  const { readStart, readEnd, readWeight } = conventions;
   const workouts = new Map();
   const readNameKey = memoize((name) => getMatchKey(shortenName(name)));
   const readFeel = memoize(parseFeel);
@@ -29,7 +30,7 @@ export function* groupWorkouts({ rows, conventions: { readTime, readWeight }, sk
   const readState = memoize(parseSessionState);
 
   const findWorkout = memoize((cells) => {
-    const start = readTime(cells.dateText);
+    const start = readStart(cells.dateText);
     if (!start) return null;
     const nameKey = readNameKey(cells.name);
     const key = `${start.wallClock}|${nameKey}`;
@@ -38,7 +39,7 @@ export function* groupWorkouts({ rows, conventions: { readTime, readWeight }, sk
         start,
         name: shortenName(cells.name),
         nameKey,
-        duration: readDuration(cells, start, { readTime, readDurationText }),
+        duration: readDuration(cells, start, { readEnd, readDurationText }),
         feel: readFeel(cells.feelText),
         state: readState(cells.stateText),
         rows: [],

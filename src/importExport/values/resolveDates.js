@@ -20,9 +20,16 @@ export function detectDateOrder(dates) {
   return fitsMonthFirst ? 'monthFirst' : null;
 }
 
+const isMidnight = ({ hour, minute, second }) => hour + minute + second === 0;
+
 /** A spreadsheet may add 00:00 to every plain date, which is no time of day. */
 export function hasTimesOfDay(dates) {
-  return dates.some(({ time }) => time && time.hour + time.minute + time.second > 0);
+  return dates.some(({ time }) => time && !isMidnight(time));
+}
+
+/** Whether a result of `parseDate` is at exactly 00:00:00 in local time. */
+export function isLocalMidnight({ time }) {
+  return time !== null && time.offsetMinutes === null && isMidnight(time);
 }
 
 /**
@@ -31,7 +38,7 @@ export function hasTimesOfDay(dates) {
  * in every time zone.
  */
 export function resolveDate(parsedDate, { dateOrder, hasTimes }) {
-  const calendarDate = parsedDate?.[dateOrder];
+  const calendarDate = parsedDate[dateOrder];
   if (!calendarDate) return null;
   const isDateOnly = !hasTimes || !parsedDate.time;
   const { year, month, day } = calendarDate;

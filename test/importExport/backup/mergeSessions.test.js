@@ -1,3 +1,5 @@
+import { exportCsv } from '../../../src/importExport/exportCsv';
+import { importCsv } from '../../../src/importExport/importCsv';
 import { deletePastSet } from '../../../src/store/historyActions';
 import { selectData } from '../../../src/store/selectors';
 import { finishSession } from '../../../src/store/sessionActions';
@@ -119,4 +121,18 @@ test('a finished session gets closed exercises from a backup made while it was a
   const damagedData = getData(await corruptDocument(store, 'sessionExercises:2027-01'));
 
   expect(restoreInto(damagedData, fileData).data.sessions[0]).toEqual(finishedSession);
+});
+
+describe('a history and its copy through a CSV', () => {
+  const original = buildData({ sessions: [buildSession({ date: '2027-01-05' })] });
+  const { preview } = importCsv({ text: exportCsv(original), now: Date.parse('2027-01-10') });
+  const copy = { ...buildEmptyData(), exercises: preview.newExercises, sessions: preview.sessions };
+
+  test('the backup of the original adds no session to the copy', () => {
+    expect(restoreInto(copy, original).data.sessions).toEqual(copy.sessions);
+  });
+
+  test('the backup of the copy adds no session to the original', () => {
+    expect(restoreInto(original, copy).data.sessions).toEqual(original.sessions);
+  });
 });
