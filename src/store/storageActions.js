@@ -8,6 +8,10 @@ import { addPlaceholderExercises } from './placeholderExercises';
 import { refreshDate } from './sessionActions';
 import { showToast } from './toastActions';
 
+export function selectHasUnreadableData({ storageStatus }) {
+  return storageStatus.unreadableKeys.length > 0;
+}
+
 function restoreActiveRows(session) {
   if (!isSessionResumable(session)) return session;
   const exercises = session.exercises.map(restoreMissingRows);
@@ -23,7 +27,7 @@ export function replaceData(store, data) {
 
 /** Reads what could not be read and writes what could not be written. */
 export async function retryStorage(store) {
-  if (store.getState().storageStatus.unreadableKeys.length > 0) {
+  if (selectHasUnreadableData(store.getState())) {
     await store.repository.retryReads((data) => replaceData(store, data));
   }
   await store.repository.flush();
@@ -39,9 +43,10 @@ export async function deleteAllData(store) {
   const emptyData = { ...EMPTY_DATA, settings: getDefaultSettings(store.services) };
   const deletion = store.repository.deleteAll(emptyData);
   store.setState({ ...emptyData, chosenDayId: null });
-  try {
-    await Promise.all([deletion, notifier.cancelAll(), files.deleteCachedFiles()]);
-  } catch {
+  const cleanup = Promise.allSettled([notifier.cancelAll(), files.deleteCachedFiles()]);
+  if (!(await deletion)) {
+    showToast(store, { type: 'error', messageKey: 'storage.deleteFailed' });
+  } else if ((await cleanup).some(({ status }) => status === 'rejected')) {
     showToast(store, { type: 'error', messageKey: 'storage.cleanupFailed' });
   }
 }

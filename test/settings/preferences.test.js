@@ -39,10 +39,13 @@ test('shows the version and the disclaimer', async () => {
   expect(screen.getByText(/does not replace a doctor or a coach/)).toBeOnTheScreen();
 });
 
-test('the rules row opens the rules screen', async () => {
+test.each([
+  ['Import history', 'Import'],
+  ['How the rules work', 'Rules'],
+])('%s opens route %s', async (label, routeName) => {
   await renderSettings();
 
-  await pressButton('How the rules work');
+  await pressButton(label);
 
-  expect(navigationRef.getCurrentRoute().name).toBe('Rules');
+  expect(navigationRef.getCurrentRoute().name).toBe(routeName);
 });

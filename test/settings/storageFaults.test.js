@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { seedStorage } from '../../dev/seedStorage';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { buildData, buildSession } from '../support/builders';
 import { createFakeStorage } from '../support/createFakeStorage';
 import { advanceTimers, renderApp } from '../support/renderApp';
@@ -38,6 +39,14 @@ describe('corrupt documents', () => {
     await renderDamagedSettings(corruptKeys(...keys));
 
     expect(screen.getByText(`Lost: ${description}.`, { exact: false })).toBeOnTheScreen();
+  });
+
+  test('lead to a restore', async () => {
+    await renderDamagedSettings(corruptKeys('routineDays'));
+
+    await pressButton('Restore a backup');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Import');
   });
 
   test('have a notice that can be dismissed', async () => {
@@ -83,7 +92,15 @@ describe('an unreadable month', () => {
 
     await pressButton('Export, Never');
 
-    expect(screen.getByText(/will be missing from this file/)).toBeOnTheScreen();
+    expect(screen.getByText(/will be missing from an export/)).toBeOnTheScreen();
+  });
+
+  test('are named beside the export that comes before Delete all data', async () => {
+    await renderDamagedSettings(failMonth);
+
+    await pressButton('Delete all data');
+
+    expect(screen.getByText(/will be missing from an export/)).toBeOnTheScreen();
   });
 });
 

@@ -145,6 +145,15 @@ describe('Delete all data', () => {
     expect(deleteCachedFiles).toHaveBeenCalledTimes(1);
   });
 
+  test('says so when the data could not be removed', async () => {
+    const store = await startStore({ data: buildData() });
+    store.services.storage.failWrites();
+
+    await deleteAllData(store);
+
+    expect(store.getState().toast.messageKey).toBe('storage.deleteFailed');
+  });
+
   test('completes on a retry and keeps what was entered after it', async () => {
     const store = await startTraining();
     const { storage } = store.services;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BackHeader } from '../../components/BackHeader';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
@@ -11,6 +12,7 @@ import { Section } from '../../components/Section';
 import { useExport } from '../../components/useExport';
 import { useFormat } from '../../i18n/useFormat';
 import { selectData } from '../../store/selectors';
+import { selectHasUnreadableData } from '../../store/storageActions';
 import { useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
 import { DeleteConfirmation } from './DeleteConfirmation';
@@ -29,6 +31,7 @@ export function DeleteDataScreen() {
   const format = useFormat();
   const styles = useStyles(createStyles);
   const data = useSelector(selectData);
+  const isIncomplete = useSelector(selectHasUnreadableData);
   const date = useLastExportDate();
   const { busyFormat, startExport } = useExport();
   const isExporting = busyFormat !== null;
@@ -58,6 +61,7 @@ export function DeleteDataScreen() {
           onPress={() => startExport('json')}
         />
       </Card>
+      {isIncomplete && <Banner type="warning" message={t('settings.export.incomplete')} />}
       <Section title={t('settings.delete.stored')}>
         <Card isList>
           {Object.entries(COLLECTION_ICONS).map(([name, icon]) => (

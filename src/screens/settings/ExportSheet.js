@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
 import { DividedList } from '../../components/DividedList';
 import { useExport } from '../../components/useExport';
+import { selectHasUnreadableData } from '../../store/storageActions';
 import { useSelector } from '../../store/StoreContext';
 import { ExportOption } from './ExportOption';
 
@@ -12,7 +13,7 @@ const FORMAT_ICONS = { json: 'shield-checkmark-outline', csv: 'grid-outline' };
 export function ExportSheet({ onClose }) {
   const { t } = useTranslation();
   const { busyFormat, startExport } = useExport(onClose);
-  const isIncomplete = useSelector((state) => state.storageStatus.unreadableKeys.length > 0);
+  const isIncomplete = useSelector(selectHasUnreadableData);
 
   return (
     <BottomSheet title={t('settings.export.title')} onClose={onClose}>
