@@ -70,6 +70,13 @@ test('reads the same records when it reuses a repeated prefix', () => {
   );
 });
 
+test('reads two records that differ only after a quoted line break', () => {
+  expect(readRecords('a,"b\nc"\na,"b\nd"', ',', 1)).toEqual([
+    ['a', 'b\nc'],
+    ['a', 'b\nd'],
+  ]);
+});
+
 test('restores any text from its formula escape', () => {
   fc.assert(
     fc.property(csvText(6), (text) => {

@@ -1,5 +1,6 @@
 const QUOTE = '"';
 const BYTE_ORDER_MARK = '\ufeff';
+const MAX_CACHED_SUFFIX_COUNT = 10_000;
 
 /** Returns a search for the next `character` that scans each part of `text` only once. */
 function createForwardSearch(text, character) {
@@ -17,8 +18,9 @@ function createForwardSearch(text, character) {
  * Reads RFC 4180 text one record at a time, with any line ending. As in a spreadsheet, a quote
  * inside an unquoted field is literal and text after a closing quote belongs to the field.
  *
- * An export repeats its leading fields (date, workout, exercise) on every set. The first
- * `prefixFieldCount` fields are parsed only when they differ from those of the record before.
+ * An export repeats itself. The first `prefixFieldCount` fields (date, workout, exercise) are parsed
+ * only when they differ from those of the record before, and the rest (set, weight, reps) only the
+ * first time that their text occurs.
  */
 export function createCsvReader(text, delimiter, prefixFieldCount = 0) {
   const findDelimiter = createForwardSearch(text, delimiter);
@@ -27,7 +29,9 @@ export function createCsvReader(text, delimiter, prefixFieldCount = 0) {
   let position = text[0] === BYTE_ORDER_MARK ? 1 : 0;
   let rowNumber = 0;
   let hasUnclosedQuote = false;
+  let lineEnd = -1;
   let prefix = null;
+  const suffixFieldsByText = new Map();
 
   const findLineEnd = () => Math.min(findLineFeed(position), findCarriageReturn(position));
 
@@ -47,17 +51,9 @@ export function createCsvReader(text, delimiter, prefixFieldCount = 0) {
     return hasEscapedQuote ? quotedText.replace(/""/g, QUOTE) : quotedText;
   }
 
-  /** Returns the fields of the next record, or null at the end of the text. */
-  function readRecord() {
-    if (position >= text.length) return null;
-    rowNumber += 1;
-    const startIndex = position;
-    const hasSamePrefix =
-      prefix && text.slice(position, position + prefix.text.length) === prefix.text;
-    const fields = hasSamePrefix ? prefix.fields.slice() : [];
-    if (hasSamePrefix) position += prefix.text.length;
-    let lineEnd = findLineEnd();
-    while (position <= lineEnd) {
+  function readFields(maxCount) {
+    const fields = [];
+    while (position <= lineEnd && fields.length < maxCount) {
       let field = '';
       let firstIndex = position;
       while (text[firstIndex] === ' ') firstIndex += 1;
@@ -72,10 +68,45 @@ export function createCsvReader(text, delimiter, prefixFieldCount = 0) {
       }
       fields.push(field);
       position = fieldEnd + 1;
-      if (fields.length === prefixFieldCount && fieldEnd < lineEnd) {
-        prefix = { text: text.slice(startIndex, position), fields: fields.slice() };
-      }
     }
+    return fields;
+  }
+
+  function readPrefix() {
+    const startIndex = position;
+    const isRepeated =
+      prefix && text.slice(position, position + prefix.text.length) === prefix.text;
+    if (isRepeated) position += prefix.text.length;
+    lineEnd = findLineEnd();
+    if (isRepeated) return prefix.fields;
+    const fields = readFields(prefixFieldCount);
+    if (position <= lineEnd) prefix = { text: text.slice(startIndex, position), fields };
+    return fields;
+  }
+
+  function readSuffix() {
+    if (position > lineEnd) return [];
+    const firstLineEnd = lineEnd;
+    const suffixText = text.slice(position, lineEnd);
+    const cachedFields = suffixFieldsByText.get(suffixText);
+    if (cachedFields) {
+      position = lineEnd + 1;
+      return cachedFields;
+    }
+    const fields = readFields(Infinity);
+    // A quoted line break continues the record past `suffixText`.
+    if (lineEnd === firstLineEnd && suffixFieldsByText.size < MAX_CACHED_SUFFIX_COUNT) {
+      suffixFieldsByText.set(suffixText, fields);
+    }
+    return fields;
+  }
+
+  /** Returns the fields of the next record, or null at the end of the text. */
+  function readRecord() {
+    if (position >= text.length) return null;
+    rowNumber += 1;
+    const fields = readPrefix().slice();
+    for (const field of readSuffix()) fields.push(field);
     if (text[lineEnd] === '\r' && text[position] === '\n') position += 1;
     return fields;
   }
