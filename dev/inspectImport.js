@@ -30,6 +30,7 @@ const REFUSAL_MESSAGES = {
   emptyFile: () => 'The file is empty.',
   noHeader: () => 'The file has no header row with date, exercise, weight and reps columns.',
   missingColumns: ({ columns }) => `The header has no column for: ${columns.join(', ')}.`,
+  repeatedReps: () => 'The header has more than one reps column.',
   unclosedQuote: ({ rowNumber }) => `Row ${rowNumber} opens a quote that is never closed.`,
   noSets: ({ skippedRows }) =>
     `The file has no sets.${skippedRows.map(describeSkippedRows).join('')}`,

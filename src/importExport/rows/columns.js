@@ -40,7 +40,15 @@ const COLUMN_ALIASES = {
   setOrder: ['set order', 'orden de la serie', 'reihenfolge festlegen', 'ordre de la serie'],
   setType: ['set type', 'kind', 'tipo de serie', 'set', 'serie'],
   isWarmup: ['iswarmup', 'is warmup', 'warmup', 'warm up', 'calentamiento'],
-  setCount: ['sets', 'series', 'set count'],
+  setCount: [
+    'sets',
+    'series',
+    'set count',
+    'total sets',
+    'working sets',
+    'series realizadas',
+    'series efectivas',
+  ],
   weight: ['weight', 'peso', 'gewicht', 'poids', 'load', 'carga'],
   unit: ['weight unit', 'unit', 'units', 'unidad', 'unidades', 'unidad de peso'],
   reps: ['reps', 'rep', 'repetitions', 'repeticiones', 'repes', 'wiederh', 'wiederholungen'],
@@ -104,8 +112,9 @@ function detectSource(columns, names) {
 }
 
 /**
- * Reads `fields` as a header. Returns `{ source, columns, unit, width }`: the index of each
- * recognized column, the unit in the weight column's name, and the number of named columns.
+ * Reads `fields` as a header. Returns `{ source, columns, unit, width, hasRepeatedReps }`: the index
+ * of each recognized column, the unit in the weight column's name, the number of named columns, and
+ * whether the reps column occurs more than once.
  */
 export function readHeader(fields) {
   const headers = fields.map((field) => splitHeaderUnit(getHeaderKey(field)));
@@ -119,5 +128,6 @@ export function readHeader(fields) {
     columns,
     unit: headers[columns.weight]?.unit ?? null,
     width: fields.map((field) => field.trim() !== '').lastIndexOf(true) + 1,
+    hasRepeatedReps: names.lastIndexOf(names[columns.reps]) > columns.reps,
   };
 }

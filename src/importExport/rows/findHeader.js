@@ -37,7 +37,10 @@ export function findHeader(text) {
   let header = { missingColumns: REQUIRED_COLUMNS };
   for (const delimiter of DELIMITERS) {
     const candidate = findBestCandidate(start, delimiter);
-    if (candidate.missingColumns.length === 0) return { header: candidate };
+    if (candidate.missingColumns.length === 0) {
+      // Reading only the first of several sets in a row would drop the others unnoticed.
+      return candidate.hasRepeatedReps ? createErrorResult('repeatedReps') : { header: candidate };
+    }
     if (candidate.missingColumns.length < header.missingColumns.length) header = candidate;
   }
   const { missingColumns } = header;

@@ -3,6 +3,7 @@ import { MAX_HISTORY_SET_COUNT } from '../importLimits';
 import { PROGRESS_RANGES } from '../progress';
 import { createErrorResult } from '../results';
 import { createRowParser } from './createRowParser';
+import { isSetNumbering } from './isSetNumbering';
 
 const ROWS_PER_CHUNK = 1000;
 
@@ -37,6 +38,9 @@ export function* readRows({ text, header, skipLog, maxSetCount }) {
   }
   if (reader.hasUnclosedQuote()) {
     return createErrorResult('unclosedQuote', { rowNumber: reader.getRowNumber() });
+  }
+  if ('setCount' in header.columns && isSetNumbering(rows)) {
+    for (const row of rows) row.setCount = 1;
   }
   return { rows, ignoredRowCount, dateTexts: [...dateTexts], weightTexts };
 }

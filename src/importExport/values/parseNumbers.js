@@ -5,6 +5,8 @@ const GROUPED_THOUSANDS = /^[1-9]([., '])\d{3}$/;
 const SCIENTIFIC = /^\d([.,]\d+)?e[+-]?\d+$/i;
 const WEIGHT_WITH_UNIT = /^(.*\d) ?([a-z]+)\.?$/;
 const NO_LOAD = /^(|-|–|—|bw|body ?weight|peso corporal)$/;
+// "10,8" lists two sets. Only a whole or a half rep is written with a decimal comma.
+const REP_LIST = /,(?![05]0*$)/;
 const MAX_TEXT_LENGTH = 40;
 
 /** Returns 'kg', 'lb' or null. */
@@ -33,7 +35,8 @@ export function detectDecimalMark(cells) {
  * unless the cell states one. `decimalMark` decides whether 1,250 is a fraction or a thousand.
  */
 export function parseWeight(cell, decimalMark) {
-  const text = getSearchKey(cell);
+  // Weight added to a bodyweight exercise is written +10.
+  const text = getSearchKey(cell).replace(/^\+ ?(?=\d)/, '');
   if (text.length > MAX_TEXT_LENGTH) return { weight: NaN, unit: null };
   if (NO_LOAD.test(text)) return { weight: 0, unit: null };
   const [, numberText = text, unitText] = WEIGHT_WITH_UNIT.exec(text) ?? [];
@@ -46,5 +49,7 @@ export function parseWeight(cell, decimalMark) {
 
 /** Returns the completed reps: 0 for an empty cell and NaN when unreadable. */
 export function parseReps(cell) {
-  return NO_LOAD.test(getSearchKey(cell)) ? 0 : Math.floor(parseDecimal(cell));
+  const text = getSearchKey(cell);
+  if (NO_LOAD.test(text)) return 0;
+  return REP_LIST.test(text) ? NaN : Math.floor(parseDecimal(cell));
 }
