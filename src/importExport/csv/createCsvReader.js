@@ -14,6 +14,15 @@ function createForwardSearch(text, character) {
   };
 }
 
+/** For short arrays, this is faster than `concat` and allocates less than a spread. */
+function joinFields(first, second) {
+  const fields = new Array(first.length + second.length);
+  for (let index = 0; index < fields.length; index += 1) {
+    fields[index] = index < first.length ? first[index] : second[index - first.length];
+  }
+  return fields;
+}
+
 /**
  * Reads RFC 4180 text one record at a time, with any line ending. As in a spreadsheet, a quote
  * inside an unquoted field is literal and text after a closing quote belongs to the field.
@@ -105,8 +114,7 @@ export function createCsvReader(text, delimiter, prefixFieldCount = 0) {
   function readRecord() {
     if (position >= text.length) return null;
     rowNumber += 1;
-    const fields = readPrefix().slice();
-    for (const field of readSuffix()) fields.push(field);
+    const fields = joinFields(readPrefix(), readSuffix());
     if (text[lineEnd] === '\r' && text[position] === '\n') position += 1;
     return fields;
   }
