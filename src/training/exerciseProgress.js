@@ -1,5 +1,6 @@
-// A point is one finished session of an exercise: `{ session, dayNumber, topSet }`, with `topSet` in
-// the exercise's unit. A metric is the field of `topSet` that a graph plots: 'weight' or 'reps'.
+// A point is one finished session of an exercise: `{ session, dayNumber, topSet, isJump }`, with
+// `topSet` in the exercise's unit. A metric is the field of `topSet` that a graph plots: 'weight' or
+// 'reps'.
 // Code that runs for every session uses indexed loops, because callbacks are slow without a JIT.
 
 import { subtractMonths, toDayNumber } from '../utils/calendar';
@@ -40,7 +41,8 @@ export function getProgressPoints(sessions, exercise) {
     const topSet = getTopSet(getExerciseSets(session, exercise.id), exercise);
     if (!topSet) continue;
     const dayNumber = toDayNumber(session.date);
-    points.push({ session, dayNumber, topSet: convertSet(topSet, exercise.unit) });
+    const isJump = hasJumped(session, exercise.id);
+    points.push({ session, dayNumber, topSet: convertSet(topSet, exercise.unit), isJump });
   }
   return points;
 }
@@ -98,7 +100,9 @@ function getNextPlan(history, exercise) {
 export function hasJumped(session, exerciseId) {
   const { exercises } = session;
   for (let index = 0; index < exercises.length; index += 1) {
-    if (exercises[index].exerciseId === exerciseId && hasTakenJump(exercises[index])) return true;
+    const sessionExercise = exercises[index];
+    if (!sessionExercise.jumpOffered || sessionExercise.exerciseId !== exerciseId) continue;
+    if (hasTakenJump(sessionExercise)) return true;
   }
   return false;
 }
@@ -112,7 +116,7 @@ export function getExerciseProgress(history, exercise) {
     points,
     metric: getMetric(points, exercise),
     recordPoint: getRecordPoint(points, exercise),
-    jumpCount: sessions.filter((session) => hasJumped(session, exercise.id)).length,
+    jumpCount: points.filter((point) => point.isJump).length,
     nextPlan: getNextPlan(history, exercise),
   };
 }
