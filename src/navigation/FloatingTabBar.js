@@ -1,9 +1,9 @@
 import { Platform, View } from 'react-native';
 
+import { openInTab } from '../components/navigationRef';
 import { useKeyboardVisibility } from '../components/useKeyboardVisibility';
 import { RestDock } from '../screens/session/RestDock';
 import { useStyles, useTheme } from '../theme/ThemeContext';
-import { openTodayRoute } from './openTodayRoute';
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';
 
@@ -26,7 +26,7 @@ export function FloatingTabBar({ state, navigation, insets }) {
 
   return (
     <View style={[styles.container, { paddingBottom }, isKeyboardVisible && styles.hidden]}>
-      <RestDock onOpenSession={() => openTodayRoute('Session')} />
+      <RestDock onOpenSession={() => openInTab('TodayTab', 'Session')} />
       <View {...BAR_ROLE_PROPS} collapsable={false} style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton

@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
+import { navigationRef } from '../components/navigationRef';
 import { useTheme } from '../theme/ThemeContext';
 import { FloatingTabBar } from './FloatingTabBar';
 import { NavigationEffects } from './NavigationEffects';
-import { navigationRef } from './navigationRef';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 

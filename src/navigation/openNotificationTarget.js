@@ -1,7 +1,7 @@
+import { openInTab } from '../components/navigationRef';
 import { selectActiveSession } from '../store/selectors';
 import { refreshDate } from '../store/sessionActions';
 import { selectCurrentCheckIn } from '../store/todaySelectors';
-import { openTodayRoute } from './openTodayRoute';
 
 function getRouteName(state, target) {
   if (target === 'checkIn' && !selectCurrentCheckIn(state)) return 'CheckIn';
@@ -13,5 +13,5 @@ function getRouteName(state, target) {
 export function openNotificationTarget(store, target) {
   // A press can arrive before the return to the foreground has updated the date.
   refreshDate(store);
-  openTodayRoute(getRouteName(store.getState(), target));
+  openInTab('TodayTab', getRouteName(store.getState(), target));
 }

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/components/navigationRef';
 import { DAY_MS } from '../../src/utils/time';
 import { openDialog, openExerciseEditor, openRoutine, readField } from '../routine/routineDriver';
 import { buildTwoExerciseData } from '../support/builders';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/components/navigationRef';
 import { buildExercise, buildSession } from '../support/builders';
 import { getButton, openHistory, pressButton, pressRadio, queryButton } from './historyDriver';
 

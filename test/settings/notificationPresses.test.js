@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createStandInClock } from '../../dev/standIns/createStandInClock';
 import { DEFAULT_NOW } from '../../dev/standIns/createStandInServices';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/components/navigationRef';
 import { DAY_MS } from '../../src/utils/time';
 import { buildCheckIn, buildData } from '../support/builders';
 import { buildFullData } from '../support/buildFullData';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/components/navigationRef';
 import { DARK_THEME } from '../../src/theme/themes';
 import { pressButton, pressControl, renderSettings } from './settingsSupport';
 

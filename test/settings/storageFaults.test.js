@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { seedStorage } from '../../dev/seedStorage';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/components/navigationRef';
 import { buildData, buildSession } from '../support/builders';
 import { createFakeStorage } from '../support/createFakeStorage';
 import { advanceTimers, renderApp } from '../support/renderApp';

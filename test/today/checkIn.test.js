@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/components/navigationRef';
 import { buildCheckIn, buildData, buildTwoExerciseData } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { getFace, getRouteName, markPain, pressButton, pressFaces } from './todayDriver';

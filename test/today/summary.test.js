@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/components/navigationRef';
 import { buildCheckIn, buildData, buildExercise, buildSession } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { confirmSets, finishWithFeel, openSession, pressControl } from '../support/sessionScreen';

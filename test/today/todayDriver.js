@@ -2,7 +2,7 @@
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/components/navigationRef';
 
 const RATING_TITLES = ['Sleep', 'Energy', 'Muscles', 'Mood'];
 

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
+import { openInTab } from '../../components/navigationRef';
 import { useConfirm } from '../../components/useConfirm';
 import { useScrollProps } from '../../components/useScrollProps';
 import { selectExercisesToReview } from '../../store/importSelectors';
@@ -27,7 +28,7 @@ export function ResultStep({ receipt, DayCard, onUndo }) {
 
   function openToday() {
     navigation.popToTop();
-    navigation.navigate('TodayTab', { screen: 'Today', pop: true });
+    openInTab('TodayTab', 'Today');
   }
 
   async function handleUndo() {

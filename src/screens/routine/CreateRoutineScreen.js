@@ -5,6 +5,7 @@ import { BackHeader } from '../../components/BackHeader';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
+import { openInTab } from '../../components/navigationRef';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { STARTER_ROUTINES } from '../../constants/starterRoutines';
@@ -18,11 +19,7 @@ export function CreateRoutineScreen({ navigation }) {
 
   function startBlankRoutine() {
     navigation.goBack();
-    navigation.navigate('RoutineTab', {
-      screen: 'Routine',
-      params: { isAddingDay: true },
-      pop: true,
-    });
+    openInTab('RoutineTab', 'Routine', { isAddingDay: true });
   }
 
   function chooseStarter(starterRoutine) {

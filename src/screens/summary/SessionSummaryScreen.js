@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { LightPill } from '../../components/LightPill';
+import { openInTab } from '../../components/navigationRef';
 import { Screen } from '../../components/Screen';
 import { TitleHeader } from '../../components/TitleHeader';
 import { selectCheckInsById, selectFinishedSessions } from '../../store/selectors';
@@ -33,7 +34,7 @@ export function SessionSummaryScreen({ navigation, route }) {
 
   function handleViewHistory() {
     navigation.popToTop();
-    navigation.navigate('HistoryTab', { screen: 'History', pop: true });
+    openInTab('HistoryTab', 'History');
   }
 
   const footer = (

@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { openInTab } from '../../components/navigationRef';
 import { selectFinishedSessions, selectRoutineDays } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectCurrentCheckIn } from '../../store/todaySelectors';
@@ -26,7 +27,7 @@ export function NoRoutineView() {
   const stateName = getEmptyStateName(dayCount, sessionCount);
 
   function handleOpenRoutine() {
-    navigation.navigate('RoutineTab', { screen: 'Routine', pop: true });
+    openInTab('RoutineTab', 'Routine');
   }
 
   const footer = (

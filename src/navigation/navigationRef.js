@@ -1,4 +1,0 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
-
-/** Navigates from outside a screen. It is ready whenever NavigationEffects is mounted. */
-export const navigationRef = createNavigationContainerRef();
