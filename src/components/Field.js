@@ -1,17 +1,14 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useStyles } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Puts `label` above a control, and `error` or else `hint` beneath it. All are translated text. */
 export function Field({ label, hint, error, style, children }) {
   const styles = useStyles(createStyles);
-
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>

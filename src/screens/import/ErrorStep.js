@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormat } from '../../i18n/useFormat';
 import { describeError } from './describeError';
 import { SkippedRows } from './SkippedRows';
@@ -10,6 +11,8 @@ import { StepScreen } from './StepScreen';
 export function ErrorStep({ error, fileName, onChooseFile, onRetry }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const description = describeError(error, t, format);
+  useAnnouncement(description.title);
   const action =
     error.code === 'storageUnreadable'
       ? { label: t('common.action.retry'), onPress: onRetry }
@@ -17,7 +20,7 @@ export function ErrorStep({ error, fileName, onChooseFile, onRetry }) {
 
   return (
     <StepScreen fileName={fileName} footer={<Button {...action} />}>
-      <EmptyState illustration="error" {...describeError(error, t, format)} />
+      <EmptyState illustration="error" {...description} />
       <SkippedRows skippedRows={error.params.skippedRows ?? []} />
     </StepScreen>
   );

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { selectStorageStatus } from '../../store/selectors';
 import { retryStorage } from '../../store/storageActions';
 import { useAppStore, useSelector } from '../../store/StoreContext';
@@ -18,12 +19,15 @@ export function ResultStatus({ receipt }) {
   const styles = useStyles(createStyles);
   const { failedWriteCount } = useSelector(selectStorageStatus);
   const nextDay = useSelector(selectTodayDay);
+  const isUnsaved = !receipt.isSaved && failedWriteCount > 0;
+  const title = t(isUnsaved ? 'import.result.unsaved.title' : `import.result.${receipt.kind}`);
+  useAnnouncement(title);
 
-  if (!receipt.isSaved && failedWriteCount > 0) {
+  if (isUnsaved) {
     return (
       <Banner
         type="error"
-        title={t('import.result.unsaved.title')}
+        title={title}
         message={t('import.result.unsaved.message')}
         actions={[{ label: t('common.action.retry'), onPress: () => retryStorage(store) }]}
       />
@@ -35,7 +39,7 @@ export function ResultStatus({ receipt }) {
       <IconBadge icon="checkmark" tone="green" size={48} />
       <View style={styles.texts}>
         <AppText variant="heading" role="heading" color="green">
-          {t(`import.result.${receipt.kind}`)}
+          {title}
         </AppText>
         <AppText variant="detail" color="textSubtle">
           {nextDay

@@ -25,20 +25,22 @@ export function RestStatus({ remainingSeconds, progress, isOver, onPress }) {
       onPress={onPress}
     >
       {!isNarrow && (
-        <ProgressRing
-          label={status}
-          progress={isOver ? 1 : progress}
-          initialProgress={progress}
-          tone={isOver ? 'green' : 'action'}
-          size={46}
-          strokeWidth={4}
-        >
-          <Icon
-            name={isOver ? 'barbell' : 'timer-outline'}
-            color={isOver ? 'green' : 'actionText'}
-            size={20}
-          />
-        </ProgressRing>
+        <View aria-hidden>
+          <ProgressRing
+            label={status}
+            progress={isOver ? 1 : progress}
+            initialProgress={progress}
+            tone={isOver ? 'green' : 'action'}
+            size={46}
+            strokeWidth={4}
+          >
+            <Icon
+              name={isOver ? 'barbell' : 'timer-outline'}
+              color={isOver ? 'green' : 'actionText'}
+              size={20}
+            />
+          </ProgressRing>
+        </View>
       )}
       <View style={styles.texts}>
         {isOver ? (

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormat } from '../../i18n/useFormat';
 import { toggleGymWeekday } from '../../store/reminderActions';
 import { useAppStore } from '../../store/StoreContext';
@@ -21,6 +22,8 @@ export function WeekdayPicker({ weekdays }) {
   const store = useAppStore();
   const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_MIN_WIDTH;
   const [wasRefused, setWasRefused] = useState(false);
+  const refusal = wasRefused && t('settings.reminders.lastWeekday');
+  useAnnouncement(refusal);
 
   function handlePress(weekday) {
     store.services.haptics.playSelection();
@@ -61,7 +64,7 @@ export function WeekdayPicker({ weekdays }) {
       </View>
       {wasRefused && (
         <AppText role="alert" variant="detailStrong" color="yellow">
-          {t('settings.reminders.lastWeekday')}
+          {refusal}
         </AppText>
       )}
     </>
