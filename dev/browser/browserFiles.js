@@ -30,6 +30,8 @@ export const browserFiles = {
     downloadUrls.push(href);
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
+  // A browser makes no copy of a picked file.
+  async deletePickedFiles() {},
   async deleteCachedFiles() {
     downloadUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
   },

@@ -20,6 +20,9 @@ export function createStandInFiles() {
       sharedFiles.push(file);
       cachedFiles.push(file);
     },
+    async deletePickedFiles() {
+      throwIfFailing('deletePickedFiles');
+    },
     async deleteCachedFiles() {
       throwIfFailing('deleteCachedFiles');
       cachedFiles.length = 0;

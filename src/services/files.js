@@ -6,6 +6,11 @@ const EXPORT_DIRECTORY_NAME = 'exports';
 /** Where expo-document-picker copies a picked file, on both systems. */
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
+function deleteCacheDirectory(name) {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
 export const files = {
   async pickFile() {
     // Providers disagree on the MIME type of a CSV file, so no type is filtered out.
@@ -32,10 +37,11 @@ export const files = {
     await shareAsync(file.uri, { mimeType });
   },
 
+  async deletePickedFiles() {
+    deleteCacheDirectory(PICKER_DIRECTORY_NAME);
+  },
+
   async deleteCachedFiles() {
-    for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.delete();
-    }
+    [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME].forEach(deleteCacheDirectory);
   },
 };

@@ -31,7 +31,7 @@ export async function readImportFile(store, file) {
     return createErrorResult('readFailed');
   } finally {
     // A copy that cannot be deleted does not stop the import. The next import deletes it.
-    await store.services.files.deleteCachedFiles().catch(() => {});
+    await store.services.files.deletePickedFiles().catch(() => {});
   }
 }
 

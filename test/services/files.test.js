@@ -81,6 +81,16 @@ test('deletes exports and picked copies, and nothing else in the cache', async (
   expect([exportFile.exists, pickedFile.exists, otherFile.exists]).toEqual([false, false, true]);
 });
 
+test('deletes a picked copy and keeps an export that another app may still read', async () => {
+  await files.shareFile(BACKUP);
+  const exportFile = new File(shareAsync.mock.lastCall[0]);
+  const pickedFile = await writeCachedFile('DocumentPicker', 'a,b');
+
+  await files.deletePickedFiles();
+
+  expect([exportFile.exists, pickedFile.exists]).toEqual([true, false]);
+});
+
 test('resolves when no cached file is left to delete', async () => {
   await files.deleteCachedFiles();
 

@@ -41,11 +41,11 @@ describe('reading a file', () => {
     ['unreadable', { size: 1, readBytes: () => Promise.reject(new Error('EIO')) }],
   ])('the cached copy of a file that is %s is deleted', async (_outcome, file) => {
     const store = await startEmptyStore();
-    const deleteCachedFiles = jest.spyOn(store.services.files, 'deleteCachedFiles');
+    const deletePickedFiles = jest.spyOn(store.services.files, 'deletePickedFiles');
 
     await readImportFile(store, file);
 
-    expect(deleteCachedFiles).toHaveBeenCalledTimes(1);
+    expect(deletePickedFiles).toHaveBeenCalledTimes(1);
   });
 
   test('a failing picker shows a toast', async () => {
