@@ -51,7 +51,6 @@ export function buildPreview(input) {
         ...exercises.newExercises,
         ...exercises.repairedExercises,
       ],
-      now: input.now,
       getDayName: input.getDayName,
     }),
   };

@@ -16,7 +16,7 @@ function countSets(sessions) {
 }
 
 /** Returns `{ source, workouts, skippedRows, ignoredRowCount }`, `{ question }` or `{ error }`. */
-function* readWorkouts({ text, answers, maxSetCount }) {
+function* readWorkouts({ text, answers, maxSetCount, now }) {
   const { header, error } = findHeader(text);
   if (error) return { error };
 
@@ -28,7 +28,7 @@ function* readWorkouts({ text, answers, maxSetCount }) {
   const conventions = detectConventions({ ...table, delimiter: header.delimiter, answers });
   if (conventions.question) return conventions;
 
-  const workouts = yield* groupWorkouts({ rows, conventions, skipLog });
+  const workouts = yield* groupWorkouts({ rows, conventions, skipLog, now });
   const skippedRows = skipLog.getEntries();
   if (workouts.length === 0) return createErrorResult('noSets', { skippedRows });
   return { source: header.source, workouts, skippedRows, ignoredRowCount };
@@ -64,7 +64,7 @@ export function* importCsvInSteps({
 }) {
   const storedSetCount = countSets(sessions);
   const maxSetCount = MAX_HISTORY_SET_COUNT + storedSetCount;
-  const file = yield* readWorkouts({ text, answers, maxSetCount });
+  const file = yield* readWorkouts({ text, answers, maxSetCount, now });
   if (!file.workouts) return file;
   const { workouts, ...fileSummary } = file;
 
@@ -89,7 +89,6 @@ export function* importCsvInSteps({
     newSessions,
     library: exercises,
     createdExercises,
-    now,
     getDayName,
   });
   if (preview.setCount > 0 && storedSetCount + preview.setCount > MAX_HISTORY_SET_COUNT) {

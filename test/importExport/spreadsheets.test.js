@@ -40,3 +40,16 @@ test('reads an added weight of +10', () => {
 
   expect(describeSets(preview)).toEqual(['10kg×8']);
 });
+
+test('reads each row from whichever of a kg and a lb column it fills', () => {
+  const { sessions } = previewLines([
+    'Date,Exercise,Kg,Lbs,Reps',
+    '2025-05-19,Squat,100,,5',
+    '2025-05-19,Leg Press,,180,10',
+  ]);
+
+  expect(sessions[0].exercises.map(({ sets }) => sets[0])).toMatchObject([
+    { weight: 100, unit: 'kg' },
+    { weight: 180, unit: 'lb' },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { isFinished } from '../../training/history';
 import { indexById } from '../../utils/collections';
 import { DAY_MS } from '../../utils/time';
 import { createUniqueNamer } from '../names';
@@ -15,16 +16,11 @@ function isWithinDays(session, latestSession, dayCount) {
   return Date.parse(latestSession.date) - Date.parse(session.date) < dayCount * DAY_MS;
 }
 
-/** A mistyped future date must not move the window away from the real sessions. */
-function getRecentSessions(sessions, now) {
-  const finishedSessions = sessions.filter((session) => session.state === 'finished');
-  const latestIndex = Math.max(
-    0,
-    finishedSessions.findIndex((session) => Date.parse(session.startedAt) <= now + DAY_MS),
+function getRecentSessions(sessions) {
+  const finishedSessions = sessions.filter(isFinished).slice(0, MAX_SESSION_COUNT);
+  return finishedSessions.filter((session) =>
+    isWithinDays(session, finishedSessions[0], WINDOW_DAYS),
   );
-  return finishedSessions
-    .slice(latestIndex, latestIndex + MAX_SESSION_COUNT)
-    .filter((session) => isWithinDays(session, finishedSessions[latestIndex], WINDOW_DAYS));
 }
 
 /**
@@ -32,9 +28,9 @@ function getRecentSessions(sessions, now) {
  * `[{ name, items, lastStartedAt }]`, or [] when nothing repeats. The day trained longest ago comes
  * first, since it is due next. `getDayName(number)` names a day that the file does not name.
  */
-export function suggestRoutine({ sessions, exercises, now, getDayName }) {
+export function suggestRoutine({ sessions, exercises, getDayName }) {
   const exercisesById = indexById(exercises);
-  const days = groupRoutineDays(getRecentSessions(sessions, now))
+  const days = groupRoutineDays(getRecentSessions(sessions))
     .map((group) => ({
       name: group.name,
       latestSession: group.sessions[0],

@@ -112,9 +112,9 @@ function detectSource(columns, names) {
 }
 
 /**
- * Reads `fields` as a header. Returns `{ source, columns, unit, width, hasRepeatedReps }`: the index
- * of each recognized column, the unit in the weight column's name, the number of named columns, and
- * whether the reps column occurs more than once.
+ * Reads `fields` as a header. Returns its `source`, the index of each recognized column in
+ * `columns`, the `unit` in the weight column's name, the `{ index, unit }` of a second weight column
+ * as `otherWeight`, the number of named columns as `width`, and `hasRepeatedReps`.
  */
 export function readHeader(fields) {
   const headers = fields.map((field) => splitHeaderUnit(getHeaderKey(field)));
@@ -123,9 +123,16 @@ export function readHeader(fields) {
   const source = detectSource(columns, names);
   // In a spreadsheet, a duration may be that of a set, in any unit.
   if (source === 'spreadsheet') delete columns.duration;
+  const otherWeightIndex = headers.findIndex(
+    ({ name, unit }, index) => name === 'weight' && unit && index !== columns.weight,
+  );
   return {
     source,
     columns,
+    otherWeight:
+      otherWeightIndex === -1
+        ? null
+        : { index: otherWeightIndex, unit: headers[otherWeightIndex].unit },
     unit: headers[columns.weight]?.unit ?? null,
     width: fields.map((field) => field.trim() !== '').lastIndexOf(true) + 1,
     hasRepeatedReps: names.lastIndexOf(names[columns.reps]) > columns.reps,

@@ -26,7 +26,7 @@ function joinSplitName(fields, { columns, width }) {
  * fill in `weight` and `exerciseId`. `dateTexts` and `weightTexts` collect the distinct cells.
  */
 export function createRowParser(header) {
-  const { source, columns, width } = header;
+  const { source, columns, otherWeight, width } = header;
   const createCellReader = (column, parse = (cell) => cell) => {
     const index = columns[column];
     if (index === undefined) {
@@ -81,13 +81,14 @@ export function createRowParser(header) {
 
   // Rows share one string for each distinct weight.
   const weightTexts = [];
-  const readWeightText = createCellReader(
-    'weight',
-    memoize((cell) => {
-      weightTexts.push(cell);
-      return cell;
-    }),
-  );
+  const shareWeightText = memoize((cell) => {
+    weightTexts.push(cell);
+    return cell;
+  });
+  const mainWeight = { index: columns.weight, unit: header.unit };
+  // A sheet with a kg and a lb column may fill only one of them in each row.
+  const chooseWeightColumn = (fields) =>
+    otherWeight && !/[1-9]/.test(fields[mainWeight.index] ?? '') ? otherWeight : mainWeight;
 
   function parseRow(record, rowNumber) {
     const hasSurplus = record.length > width;
@@ -110,6 +111,7 @@ export function createRowParser(header) {
       return { skipReason: 'invalidSetCount' };
     }
 
+    const weightColumn = chooseWeightColumn(fields);
     return {
       rowNumber,
       workout: readWorkout(fields),
@@ -120,9 +122,9 @@ export function createRowParser(header) {
       isReduced: readIsReduced(fields),
       setCount,
       reps,
-      weightText: readWeightText(fields),
+      weightText: shareWeightText(fields[weightColumn.index] ?? ''),
       weight: NaN,
-      unit: readUnit(fields) ?? header.unit,
+      unit: readUnit(fields) ?? weightColumn.unit,
     };
   }
 

@@ -1,6 +1,6 @@
 import { isWithinLimit, LIMITS } from '../../constants/limits';
 import { ABANDON_AFTER_HOURS } from '../../constants/rules';
-import { HOUR_MS } from '../../utils/time';
+import { DAY_MS, HOUR_MS } from '../../utils/time';
 import { memoize } from '../collections';
 import { getMatchKey, shortenName } from '../names';
 import { PROGRESS_RANGES, visitInChunks } from '../progress';
@@ -8,6 +8,9 @@ import { parseDuration } from '../values/parseDuration';
 import { parseFeel, parseSessionState } from '../values/parseLabels';
 
 const CHUNKS = { chunkSize: 2000, range: PROGRESS_RANGES.sessions };
+
+// A later date is a typing error or a planned workout, and would become every baseline.
+const MAX_TIME_ZONE_LEAD_MS = DAY_MS;
 
 /** Returns null for a missing duration and for that of a workout that was left running. */
 function readDuration(cells, start, { readEnd, readDurationText }) {
@@ -21,7 +24,7 @@ function readDuration(cells, start, { readEnd, readDurationText }) {
  * Fills in each row's weight and groups the valid rows by start time and workout name. Returns
  * `[{ start, name, nameKey, duration, feel, state, rows }]`, oldest first.
  */
-export function* groupWorkouts({ rows, conventions, skipLog }) {
+export function* groupWorkouts({ rows, conventions, skipLog, now }) {
   const { readStart, readEnd, readWeight } = conventions;
   const workouts = new Map();
   const readNameKey = memoize((name) => getMatchKey(shortenName(name)));
@@ -53,6 +56,8 @@ export function* groupWorkouts({ rows, conventions, skipLog }) {
     const { weight, unit } = readWeight(row.weightText);
     if (!workout) {
       skipLog.add('invalidDate', row.rowNumber);
+    } else if (workout.start.timestamp > now + MAX_TIME_ZONE_LEAD_MS) {
+      skipLog.add('futureDate', row.rowNumber);
     } else if (!isWithinLimit(weight, LIMITS.weight)) {
       skipLog.add('invalidWeight', row.rowNumber);
     } else {
