@@ -1,5 +1,6 @@
 // Maps the store's data to documents, a Map from storage key to records, and back.
 
+import { countCommonSuffix } from '../utils/collections';
 import { flattenSessions, nestSessions, sortCheckIns, sortSessions } from '../utils/sessionRecords';
 import { getCollection, getMonth, serializeDocument, SESSION_COLLECTIONS } from './documentFormat';
 
@@ -16,17 +17,12 @@ export const EMPTY_DATA = {
 
 /** Returns the records of `a` and `b` between their common prefix and their common suffix. */
 function getDifferingRecords(a, b) {
-  const minLength = Math.min(a.length, b.length);
+  const suffixLength = countCommonSuffix(a, b);
+  const heads = [a, b].map((records) => records.slice(0, records.length - suffixLength));
   let prefixLength = 0;
-  while (prefixLength < minLength && a[prefixLength] === b[prefixLength]) prefixLength += 1;
-  let suffixLength = 0;
-  while (
-    suffixLength < minLength - prefixLength &&
-    a[a.length - 1 - suffixLength] === b[b.length - 1 - suffixLength]
-  ) {
-    suffixLength += 1;
-  }
-  return [a, b].flatMap((records) => records.slice(prefixLength, records.length - suffixLength));
+  while (prefixLength < heads[0].length && heads[0][prefixLength] === heads[1][prefixLength])
+    prefixLength += 1;
+  return heads.flatMap((head) => head.slice(prefixLength));
 }
 
 /** Returns the records of each month in which one may have been added, replaced or removed. */

@@ -1,5 +1,5 @@
 import { getDueDay } from '../training/dueDay';
-import { indexSessionsByExercise, isFinished } from '../training/history';
+import { isFinished, updateSessionIndex } from '../training/history';
 import { areSameElements, indexById } from '../utils/collections';
 import { createSelector } from './createSelector';
 
@@ -31,9 +31,19 @@ export const selectFinishedSessions = createSelector(
   areSameElements,
 );
 
+function createSessionIndexer() {
+  let indexedSessions = [];
+  let index = new Map();
+  return (sessions) => {
+    index = updateSessionIndex(index, indexedSessions, sessions);
+    indexedSessions = sessions;
+    return index;
+  };
+}
+
 export const selectSessionsByExerciseId = createSelector(
   [selectFinishedSessions],
-  indexSessionsByExercise,
+  createSessionIndexer(),
 );
 
 /** The memoized equivalent of `createHistory`. */

@@ -1,6 +1,6 @@
 // Actions on the rows of the active session. A row is addressed by `{ sessionExerciseId, rowId }`.
 
-import { isWithinLimit, LIMITS } from '../constants/limits';
+import { isLoggable } from '../training/isLoggable';
 import {
   getNextExercise,
   getNextSet,
@@ -26,14 +26,6 @@ import {
 } from './activeSession';
 import { ensureNotificationPermission } from './notificationActions';
 import { selectActiveSession } from './selectors';
-
-function isLoggable({ weight, reps }) {
-  return (
-    weight !== null &&
-    isWithinLimit(weight, LIMITS.weight) &&
-    isWithinLimit(reps, LIMITS.loggedReps)
-  );
-}
 
 /** Shows the next exercise once `sessionExercise` has no row left. */
 function advanceFrom(session, sessionExercise) {

@@ -1,3 +1,5 @@
+import { countCommonSuffix } from '../utils/collections';
+
 /** Maps each exercise id to the `sessions` that hold a set of it, keeping their order. */
 export function indexSessionsByExercise(sessions) {
   const sessionsByExerciseId = new Map();
@@ -14,6 +16,26 @@ export function indexSessionsByExercise(sessions) {
     }
   }
   return sessionsByExerciseId;
+}
+
+/**
+ * Returns `indexSessionsByExercise(sessions)`, given the `previousIndex` of `previousSessions`. It
+ * reads only the sessions from the newest back to the oldest one that changed.
+ */
+export function updateSessionIndex(previousIndex, previousSessions, sessions) {
+  const commonCount = countCommonSuffix(previousSessions, sessions);
+  if (commonCount === 0) return indexSessionsByExercise(sessions);
+
+  const oldHeads = indexSessionsByExercise(previousSessions.slice(0, -commonCount));
+  const newHeads = indexSessionsByExercise(sessions.slice(0, -commonCount));
+  const index = new Map(previousIndex);
+  for (const exerciseId of new Set([...oldHeads.keys(), ...newHeads.keys()])) {
+    const tail = previousIndex.get(exerciseId)?.slice(oldHeads.get(exerciseId)?.length) ?? [];
+    const group = (newHeads.get(exerciseId) ?? []).concat(tail);
+    if (group.length > 0) index.set(exerciseId, group);
+    else index.delete(exerciseId);
+  }
+  return index;
 }
 
 export function isFinished(session) {

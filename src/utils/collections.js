@@ -40,3 +40,11 @@ export function compareText(a, b) {
 export function areSameElements(a, b) {
   return a.length === b.length && a.every((element, index) => element === b[index]);
 }
+
+/** Returns how many elements at the end of `a` and `b` are the same references. */
+export function countCommonSuffix(a, b) {
+  const maxCount = Math.min(a.length, b.length);
+  let count = 0;
+  while (count < maxCount && a[a.length - 1 - count] === b[b.length - 1 - count]) count += 1;
+  return count;
+}
