@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -6,7 +7,7 @@ import { clampProgress, getProgressColor, getProgressProps } from './progress';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
 /** A bar filled to `progress` (0 to 1). `label` is the accessibility label. */
-export function ProgressBar({
+export const ProgressBar = memo(function ProgressBar({
   label,
   progress,
   tone = 'action',
@@ -29,7 +30,7 @@ export function ProgressBar({
       />
     </View>
   );
-}
+});
 
 function createStyles({ colors, radius }) {
   return {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
 import { pickExercises } from '../../store/pickerActions';
 import { useAppStore, useSelector } from '../../store/StoreContext';
-import { DeferredContent } from './DeferredContent';
 import { ExerciseFilters } from './ExerciseFilters';
 import { PickerList } from './PickerList';
 import { selectReplacedExercise, selectTargetDay } from './pickerSelectors';

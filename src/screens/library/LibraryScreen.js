@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { selectLibraryExercises } from '../../store/librarySelectors';
 import { selectExercises } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
-import { DeferredContent } from './DeferredContent';
 import { ExerciseFilters } from './ExerciseFilters';
 import { LibraryList } from './LibraryList';
 import { useExerciseFilters } from './useExerciseFilters';

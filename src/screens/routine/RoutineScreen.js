@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import { Screen } from '../../components/Screen';
 import { TitleHeader } from '../../components/TitleHeader';
 import { addDay } from '../../store/routineActions';
@@ -58,7 +59,9 @@ export function RoutineScreen({ navigation, route }) {
       {days.length === 0 ? (
         <EmptyRoutine />
       ) : (
-        <DayList days={days} expansion={expansion} onAddDay={() => setIsAddingDay(true)} />
+        <DeferredContent>
+          <DayList days={days} expansion={expansion} onAddDay={() => setIsAddingDay(true)} />
+        </DeferredContent>
       )}
       {Boolean(route.params?.isAddingDay) && (
         <DayNameSheet onSave={handleAddDay} onClose={() => setIsAddingDay(false)} />

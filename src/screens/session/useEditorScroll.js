@@ -19,6 +19,7 @@ export function useEditorScroll(cardId, isBannerVisible) {
   }, [isBannerVisible]);
 
   useEffect(() => {
+    if (viewportRef.current.offset === 0) return;
     viewportRef.current.offset = 0;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [cardId, isBannerVisible]);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import { LightPill } from '../../components/LightPill';
 import { selectActiveSession } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
@@ -31,8 +32,10 @@ export function ActiveSessionView() {
         />
       }
     >
-      <ActiveSessionDetails />
-      {checkIn && <ReadinessCard checkIn={checkIn} />}
+      <DeferredContent>
+        <ActiveSessionDetails />
+        {checkIn && <ReadinessCard checkIn={checkIn} />}
+      </DeferredContent>
     </TodayLayout>
   );
 }

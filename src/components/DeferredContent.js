@@ -1,9 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/**
- * Renders `children` after the first frame. The first list of a launch matches the library against
- * the catalog, which would otherwise delay the screen's transition.
- */
+/** Renders `children` after the first frame, so a tap does not wait for them. */
 export function DeferredContent({ children }) {
   // With useDeferredValue, each tick of the rest timer would restart the render.
   const [isReady, setIsReady] = useState(false);
