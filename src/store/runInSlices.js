@@ -1,4 +1,4 @@
-const SLICE_DURATION_MS = 24;
+const SLICE_DURATION_MS = 48;
 
 export function yieldToUi() {
   return new Promise((resolve) => setTimeout(resolve, 0));
