@@ -1,14 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useNextFrameValue } from './useNextFrameValue';
 
 /** Renders `children` after the first frame, so a tap does not wait for them. */
 export function DeferredContent({ children }) {
-  // With useDeferredValue, each tick of the rest timer would restart the render.
-  const [isReady, setIsReady] = useState(false);
-
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsReady(true));
-    return () => cancelAnimationFrame(frameId);
-  }, []);
-
-  return isReady ? children : null;
+  return useNextFrameValue(true, false) ? children : null;
 }

@@ -1,6 +1,7 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNextFrameValue } from '../../components/useNextFrameValue';
 import { filterOptions } from '../../training/exerciseOptions';
 import { describeOption } from './describeOption';
 
@@ -8,7 +9,7 @@ import { describeOption } from './describeOption';
 export function useExerciseFilters({ query = '', muscle = null } = {}) {
   const { t } = useTranslation();
   const [values, setValues] = useState({ query, muscle, equipment: null });
-  const deferredValues = useDeferredValue(values);
+  const deferredValues = useNextFrameValue(values, values);
   const applyFilters = useCallback(
     (options) => filterOptions(options, deferredValues, (option) => describeOption(t, option)),
     [deferredValues, t],
