@@ -58,6 +58,7 @@ export const SessionExerciseSchema = v.object({
   plannedSets: v.nullable(CountSchema),
   targetReps: v.nullable(CountSchema),
   suggestedWeight: v.nullable(SuggestedWeightSchema),
+  suggestedUnit: v.optional(UnitSchema),
   reason: v.nullable(ReasonSchema),
   jumpOffered: v.boolean(),
   jumpAccepted: v.boolean(),

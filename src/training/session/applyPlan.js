@@ -78,6 +78,7 @@ export function applyPlan(sessionExercise, plan, exercise) {
     plannedSets: targets.length,
     targetReps: targets[0].reps,
     suggestedWeight: targets[0].weight,
+    suggestedUnit: exercise.unit,
     jumpOffered: plan.jumpRows !== null,
     isReduced: plan.isReduced || status === 'light' || hasReducedSet,
   };

@@ -58,8 +58,8 @@ export function withCorrectedSet(sessionExercise, setId, { weight, reps, kind })
 
 /** Returns the values that a new set starts from: the last working set, the plan or the last set. */
 export function getNewSetValues(sessionExercise, exercise) {
-  const { sets, suggestedWeight, targetReps } = sessionExercise;
-  const plannedSet = { weight: suggestedWeight, reps: targetReps, unit: exercise.unit };
+  const { sets, suggestedWeight, suggestedUnit = exercise.unit, targetReps } = sessionExercise;
+  const plannedSet = { weight: suggestedWeight, reps: targetReps, unit: suggestedUnit };
   const fallbackSet = suggestedWeight === null ? (sets.at(-1) ?? plannedSet) : plannedSet;
   const { weight, reps, unit } = sets.findLast((set) => set.kind === 'working') ?? fallbackSet;
   return { weight, reps, unit, kind: 'working' };
