@@ -13,7 +13,7 @@ export function waitForText(page, text) {
 }
 
 /** Opens the check-in from Today and gives all four ratings the value `rating`. */
-export async function rateReadiness(page, rating) {
+async function rateReadiness(page, rating) {
   await tapControl(page, t('today.checkIn'));
   for (const name of ['Sleep', 'Energy', 'Muscles', 'Mood']) {
     await tapControl(page, new RegExp(`^${name} ${rating}:`), 'radio');

@@ -7,7 +7,7 @@ export function isCountable(set) {
 }
 
 /** Returns the sets of `performance` that progression reads, in logged order. */
-export function getCountedSets(performance, item, exercise) {
+function getCountedSets(performance, item, exercise) {
   const countableSets = performance.sets.filter(isCountable);
   if (performance.source !== 'import') return countableSets.slice(0, performance.plannedSets);
 

@@ -12,7 +12,7 @@ import { compareSets, getTopSet } from './records';
 import { convertWeight } from './weights';
 
 /** The months that each range of the graph reaches back from today, shortest first. */
-export const RANGE_MONTH_COUNTS = { threeMonths: 3, sixMonths: 6, year: 12, all: null };
+const RANGE_MONTH_COUNTS = { threeMonths: 3, sixMonths: 6, year: 12, all: null };
 export const RANGES = Object.keys(RANGE_MONTH_COUNTS);
 
 const MIN_DEFAULT_POINT_COUNT = 5;

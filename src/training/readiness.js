@@ -12,7 +12,7 @@ export const SKIPPED_RATINGS = Object.fromEntries(
   RATING_NAMES.map((name) => [name, SKIPPED_RATING]),
 );
 
-export function getScore(ratings) {
+function getScore(ratings) {
   return RATING_NAMES.reduce((sum, name) => sum + ratings[name], 0);
 }
 

@@ -28,7 +28,7 @@ export function toMonthNumber(date) {
   return Number(getYear(date)) * MONTHS_PER_YEAR + Number(date.slice(5, 7)) - 1;
 }
 
-export function fromMonthNumber(monthNumber) {
+function fromMonthNumber(monthNumber) {
   const year = Math.floor(monthNumber / MONTHS_PER_YEAR);
   return `${year}-${String((monthNumber % MONTHS_PER_YEAR) + 1).padStart(2, '0')}`;
 }

@@ -1,5 +1,5 @@
 /** Android writes a larger value, and then cannot read it back. */
-export const MAX_READABLE_BYTES = 2 * 1024 * 1024;
+const MAX_READABLE_BYTES = 2 * 1024 * 1024;
 
 /**
  * Creates an in-memory AsyncStorage over `entries`, a Map from key to text. `calls` lists every

@@ -5,7 +5,7 @@ import { applyImport } from '../../src/store/importActions';
 import { previewImport } from '../../src/store/importPreviewActions';
 import { buildData } from './builders';
 
-export const CSV_HEADER = 'Date,Workout Name,Exercise Name,Set Order,Weight (kg),Reps';
+const CSV_HEADER = 'Date,Workout Name,Exercise Name,Set Order,Weight (kg),Reps';
 
 /** Three equal sets of one exercise, as rows under CSV_HEADER. */
 export function buildCsvRows(date, dayName, exerciseName, weight, reps) {
