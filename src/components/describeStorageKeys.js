@@ -1,4 +1,4 @@
-import { getCollection, getMonth, SESSION_COLLECTIONS } from '../storage/documentFormat';
+import { getCollection, getKeyMonth, SESSION_COLLECTIONS } from '../storage/documentFormat';
 import { ALL_KEYS } from '../storage/readDocuments';
 import { groupBy } from '../utils/collections';
 
@@ -12,7 +12,7 @@ function getSubject(key) {
 export function describeStorageKeys(keys, { t, format }) {
   return [...groupBy([...keys].sort(), getSubject)]
     .map(([subject, subjectKeys]) => {
-      const months = [...new Set(subjectKeys.map(getMonth))];
+      const months = [...new Set(subjectKeys.map(getKeyMonth))];
       return t(`storage.subject.${subject}`, {
         count: months.length,
         month: months[0] && format.formatMonthTitle(months[0]),

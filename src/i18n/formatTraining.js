@@ -1,3 +1,5 @@
+import { isBodyweightBased } from '../utils/isBodyweightBased';
+
 const SEPARATOR = ' · ';
 
 function groupByLoad(sets) {
@@ -11,10 +13,6 @@ function groupByLoad(sets) {
     }
   }
   return groups;
-}
-
-function isBodyweightBased(exercise) {
-  return exercise.isAssisted || exercise.equipment === 'bodyweight';
 }
 
 /** False for an unknown weight (null) and for a bodyweight exercise without a load. */

@@ -1,3 +1,4 @@
+import { getLoggedSetCount } from '../training/session/progress';
 import { buildPreview } from './buildPreview';
 import { sumBy } from './collections';
 import { resolveExercises } from './exercises/resolveExercises';
@@ -12,7 +13,7 @@ import { buildSessions } from './sessions/buildSessions';
 import { groupWorkouts } from './sessions/groupWorkouts';
 
 function countSets(sessions) {
-  return sumBy(sessions, (session) => sumBy(session.exercises, (entry) => entry.sets.length));
+  return sumBy(sessions, getLoggedSetCount);
 }
 
 /** Returns `{ source, workouts, skippedRows, ignoredRowCount }`, `{ question }` or `{ error }`. */

@@ -1,6 +1,7 @@
+import { getMonth } from '../utils/calendar';
 import { unionById } from '../utils/collections';
 import { createWriter } from './createWriter';
-import { getCollection, getMonth, SESSION_COLLECTIONS } from './documentFormat';
+import { getCollection, getKeyMonth, SESSION_COLLECTIONS } from './documentFormat';
 import { EMPTY_DATA, getChangedDocuments, joinDocuments } from './documents';
 import { ALL_KEYS, readDocuments } from './readDocuments';
 
@@ -14,7 +15,7 @@ export const HEALTHY_STORAGE_STATUS = {
 /** A month's sessions, exercises and sets are written together or not at all. */
 function getDependentKeys(key) {
   if (!SESSION_COLLECTIONS.includes(getCollection(key))) return [key];
-  return SESSION_COLLECTIONS.map((collection) => `${collection}:${getMonth(key)}`);
+  return SESSION_COLLECTIONS.map((collection) => `${collection}:${getKeyMonth(key)}`);
 }
 
 /** Keeps the store's data in `storage`. docs/architecture.md lists the guarantees. */
@@ -38,7 +39,7 @@ export function createRepository({ storage, clock, onStatusChange }) {
 
   function selectPartialSessions(sessions) {
     if (status.unreadableKeys.length === 0) return [];
-    return sessions.filter(({ startedAt }) => isKeyBlocked(`sessions:${startedAt.slice(0, 7)}`));
+    return sessions.filter(({ startedAt }) => isKeyBlocked(`sessions:${getMonth(startedAt)}`));
   }
 
   function handleWriteResult(isSuccess) {

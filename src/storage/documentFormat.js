@@ -17,7 +17,7 @@ export function getCollection(key) {
   return key.split(':')[0];
 }
 
-export function getMonth(key) {
+export function getKeyMonth(key) {
   return key.split(':')[1];
 }
 

@@ -1,8 +1,14 @@
 // Maps the store's data to documents, a Map from storage key to records, and back.
 
+import { getMonth } from '../utils/calendar';
 import { countCommonSuffix } from '../utils/collections';
 import { flattenSessions, nestSessions, sortCheckIns, sortSessions } from '../utils/sessionRecords';
-import { getCollection, getMonth, serializeDocument, SESSION_COLLECTIONS } from './documentFormat';
+import {
+  getCollection,
+  getKeyMonth,
+  serializeDocument,
+  SESSION_COLLECTIONS,
+} from './documentFormat';
 
 // Android cannot read back a value over about 2 MB. The margin leaves room for later sessions.
 const MAX_DOCUMENT_BYTES = 1.5 * 1024 * 1024;
@@ -28,7 +34,7 @@ function getDifferingRecords(a, b) {
 /** Returns the records of each month in which one may have been added, replaced or removed. */
 function getChangedMonths(previousRecords, records, dateField) {
   if (previousRecords === records) return [];
-  const getRecordMonth = (record) => record[dateField].slice(0, 7);
+  const getRecordMonth = (record) => getMonth(record[dateField]);
   const differingRecords = getDifferingRecords(previousRecords, records);
   const groups = new Map(differingRecords.map((record) => [getRecordMonth(record), []]));
   records.forEach((record) => groups.get(getRecordMonth(record))?.push(record));
@@ -72,7 +78,7 @@ export function joinDocuments(documents, defaultSettings) {
   const checkInKeys = keys.filter((key) => getCollection(key) === 'checkIns');
 
   const orphanDocuments = new Map();
-  const sessions = [...new Set(sessionKeys.map(getMonth))].reverse().flatMap((month) => {
+  const sessions = [...new Set(sessionKeys.map(getKeyMonth))].reverse().flatMap((month) => {
     const { sessions: monthSessions, orphans } = nestSessions({
       sessions: getRecords(`sessions:${month}`),
       sessionExercises: getRecords(`sessionExercises:${month}`),

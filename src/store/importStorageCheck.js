@@ -1,11 +1,12 @@
 import { createErrorResult } from '../importExport/results';
-import { getMonth } from '../storage/documentFormat';
+import { getKeyMonth } from '../storage/documentFormat';
 import { EMPTY_DATA, findOversizedDocument, getChangedDocuments } from '../storage/documents';
 import { ALL_KEYS } from '../storage/readDocuments';
+import { getMonth } from '../utils/calendar';
 import { areSameElements, groupBy } from '../utils/collections';
 
 function groupByMonth(sessions) {
-  return groupBy(sessions, ({ startedAt }) => startedAt.slice(0, 7));
+  return groupBy(sessions, ({ startedAt }) => getMonth(startedAt));
 }
 
 /** Splits a change into `[before, after]` pairs: one per month of sessions, and one for the rest. */
@@ -36,7 +37,7 @@ export function* checkStorageInSteps({ previousData, data, storageStatus }) {
     }
     const oversizedKey = findOversizedDocument(before, after);
     if (oversizedKey === null) continue;
-    const month = getMonth(oversizedKey);
+    const month = getKeyMonth(oversizedKey);
     return month
       ? createErrorResult('monthTooLarge', { month })
       : createErrorResult('libraryTooLarge');

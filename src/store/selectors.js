@@ -1,5 +1,6 @@
 import { getDueDay } from '../training/dueDay';
 import { isFinished, updateSessionIndex } from '../training/history';
+import { listItems } from '../training/routineEdits';
 import { areSameElements, indexById } from '../utils/collections';
 import { createSelector } from './createSelector';
 
@@ -55,9 +56,7 @@ export const selectHistory = createSelector(
 /** Holds every exercise that a routine item or a session refers to. */
 export const selectExercisesById = createSelector([selectExercises], indexById);
 
-export const selectRoutineItems = createSelector([selectRoutineDays], (days) =>
-  days.flatMap((day) => day.items),
-);
+export const selectRoutineItems = createSelector([selectRoutineDays], listItems);
 
 export const selectCheckInsById = createSelector([selectCheckIns], indexById);
 

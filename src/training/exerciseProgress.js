@@ -4,11 +4,13 @@
 // Code that runs for every session uses indexed loops, because callbacks are slow without a JIT.
 
 import { subtractMonths, toDayNumber } from '../utils/calendar';
+import { isBodyweightBased } from '../utils/isBodyweightBased';
 import { getExerciseSessions } from './history';
 import { hasTakenJump } from './jump';
 import { planFromHistory } from './planFromHistory';
 import { PREVIEW_CHECK_IN } from './readiness';
 import { compareSets, getTopSet } from './records';
+import { listItems } from './routineEdits';
 import { convertWeight } from './weights';
 
 /** The months that each range of the graph reaches back from today, shortest first. */
@@ -49,9 +51,8 @@ export function getProgressPoints(sessions, exercise) {
 
 /** A bodyweight exercise that never had a load progresses in reps. */
 export function getMetric(points, exercise) {
-  const isBodyweightBased = exercise.equipment === 'bodyweight' || exercise.isAssisted;
   const hasLoad = points.some((point) => point.topSet.weight > 0);
-  return isBodyweightBased && !hasLoad ? 'reps' : 'weight';
+  return isBodyweightBased(exercise) && !hasLoad ? 'reps' : 'weight';
 }
 
 /** Returns `{ difference, isImprovement }` from `fromPoint` to `toPoint`. */
@@ -84,9 +85,9 @@ function getRecordPoint(points, exercise) {
 
 /** Plans the routine item that trained `exercise` last, or returns null when none holds it. */
 function getNextPlan(history, exercise) {
-  const items = history.routineDays
-    .flatMap((day) => day.items)
-    .filter(({ exerciseId }) => exerciseId === exercise.id);
+  const items = listItems(history.routineDays).filter(
+    ({ exerciseId }) => exerciseId === exercise.id,
+  );
   const checkIn = PREVIEW_CHECK_IN;
   const plans = items
     .map((item) => planFromHistory(history, { routineItemId: item.id, item, exercise, checkIn }))

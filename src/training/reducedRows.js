@@ -4,6 +4,7 @@ import {
   RED_WEIGHT_REDUCTION_PERCENT,
   TRAIN_LIGHT_PERCENT,
 } from '../constants/rules';
+import { isBodyweightBased } from '../utils/isBodyweightBased';
 import { roundDownToIncrement, roundToIncrement, stepWeight } from './weights';
 
 function lowerWeight(weight, exercise, percent, round) {
@@ -25,8 +26,7 @@ export function getRedRows(rows, exercise) {
 
 function getTrainLightRow(row, item, exercise) {
   const weight = lowerWeight(row.weight, exercise, TRAIN_LIGHT_PERCENT, roundToIncrement);
-  const movesBodyWeight = exercise.isAssisted || exercise.equipment === 'bodyweight';
-  const isLoadHalved = !movesBodyWeight && (weight === null || weight < row.weight);
+  const isLoadHalved = !isBodyweightBased(exercise) && (weight === null || weight < row.weight);
   const halvedReps = Math.max(1, Math.floor((row.reps * TRAIN_LIGHT_PERCENT) / 100));
   return { weight, reps: isLoadHalved ? item.repMax : halvedReps };
 }

@@ -4,6 +4,7 @@ import { getTopWeight, hasTakenJump } from './jump';
 import { planFromHistory } from './planFromHistory';
 import { PREVIEW_CHECK_IN } from './readiness';
 import { compareLoads, compareSets, getTopSet } from './records';
+import { listItems } from './routineEdits';
 import { hasWorkingSet } from './session/progress';
 
 function getBestSet(sessions, exercise) {
@@ -63,9 +64,7 @@ function getExerciseHighlights({ history, session, sessionExercise, exercise }) 
   const exerciseSessions = getExerciseSessions(history, exercise.id);
   const earlierSessions = exerciseSessions.slice(exerciseSessions.indexOf(session) + 1);
   const { routineItemId } = sessionExercise;
-  const routineItem = routineDays
-    .flatMap((day) => day.items)
-    .find(({ id }) => id === routineItemId);
+  const routineItem = listItems(routineDays).find(({ id }) => id === routineItemId);
   const item = {
     ...(routineItem ?? sessionExercise.item),
     startWeight: sessionExercise.item.startWeight,

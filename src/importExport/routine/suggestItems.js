@@ -1,6 +1,7 @@
 import { clampToLimit, LIMITS } from '../../constants/limits';
 import { convertWeight } from '../../training/weights';
 import { groupBy } from '../../utils/collections';
+import { isBodyweightBased } from '../../utils/isBodyweightBased';
 import { sumBy } from '../collections';
 
 const RECENT_SESSION_COUNT = 5;
@@ -28,8 +29,7 @@ function getPercentile(values, fraction) {
 function getWorkSets({ sets }, exercise) {
   const workingSets = sets.filter((set) => set.kind === 'working' && !set.isExtra);
   const marksWarmups = sets.some((set) => set.kind === 'warmup');
-  if (marksWarmups || exercise.isAssisted || exercise.equipment === 'bodyweight')
-    return workingSets;
+  if (marksWarmups || isBodyweightBased(exercise)) return workingSets;
   const weights = workingSets.map((set) => convertWeight(set.weight, set.unit, 'kg'));
   const topWeight = weights.reduce((top, weight) => Math.max(top, weight), 0);
   const isPyramid = weights.indexOf(topWeight) === weights.lastIndexOf(topWeight);
