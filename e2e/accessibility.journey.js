@@ -9,9 +9,9 @@ import { testJourney } from './support/testJourney';
 /** The screenshot scenes to check, as `<area>/<name>`: the main screens and kinds of sheet. */
 const SCENE_PATHS = [
   'onboarding/welcome',
-  'today/noRoutine',
+  'today/no-routine',
   'today/red',
-  'checkIn/painMarked',
+  'checkIn/pain-marked',
   'checkIn/rated',
   'session/resting',
   'session/overview',

@@ -20,9 +20,9 @@ export const scenes = [
     runSteps: ({ page, t }) => clickButton(page, t('today.checkIn')),
   },
   { name: 'rated', data, runSteps: ({ page, t }) => clickButton(page, t('today.redoLabel')) },
-  { name: 'painEmpty', data, runSteps: openPainStep },
+  { name: 'pain-empty', data, runSteps: openPainStep },
   {
-    name: 'painMarked',
+    name: 'pain-marked',
     data,
     async runSteps(context) {
       await openPainStep(context);

@@ -8,14 +8,14 @@ const createGreenData = createTodayData({ checkIn: GREEN });
 const createRedData = createTodayData({ checkIn: { rating: 2, pains: [SHARP_BACK, DULL_ELBOW] } });
 
 export const scenes = [
-  { name: 'noRoutine', data: {} },
+  { name: 'no-routine', data: {} },
   {
-    name: 'noRoutineCheckedIn',
+    name: 'no-routine-checked-in',
     data: (options) => ({ checkIns: createGreenData(options).checkIns }),
   },
-  { name: 'historyOnly', data: (options) => ({ ...createTodayData()(options), routineDays: [] }) },
+  { name: 'history-only', data: (options) => ({ ...createTodayData()(options), routineDays: [] }) },
   {
-    name: 'emptyDays',
+    name: 'empty-days',
     data: { routineDays: [{ id: 'day', name: 'A', order: 0, items: [] }] },
   },
   { name: 'preview', data: createTodayData() },
@@ -23,29 +23,29 @@ export const scenes = [
   { name: 'red', data: createRedData },
   { name: 'skipped', data: createTodayData({ checkIn: { rating: 3, skipped: true } }) },
   {
-    name: 'recurringPain',
+    name: 'recurring-pain',
     data: createTodayData({
       checkIn: { ...GREEN, pains: [SHARP_BACK] },
       earlierCheckIns: ['2027-01-04', '2027-01-08'].map((date) => ({ date, pains: [SHARP_BACK] })),
     }),
   },
   {
-    name: 'changeDay',
+    name: 'change-day',
     data: createGreenData,
     runSteps: ({ page, t }) => clickButton(page, t('today.changeDay')),
   },
   {
-    name: 'reasonExtraRep',
+    name: 'reason-extra-rep',
     data: createGreenData,
     runSteps: ({ page, language }) => clickExercise(page, 'barbellRow', language),
   },
   {
-    name: 'reasonSetAside',
+    name: 'reason-set-aside',
     data: createRedData,
     runSteps: ({ page, language }) => clickExercise(page, 'barbellRow', language),
   },
   {
-    name: 'reasonFirstTime',
+    name: 'reason-first-time',
     data: createTodayData({ hasHistory: false }),
     runSteps: ({ page, language }) => clickExercise(page, 'benchPress', language),
   },
@@ -64,12 +64,12 @@ export const scenes = [
     data: createTodayData({ checkIn: GREEN, session: { setsByExerciseId: LAST_SETS } }),
   },
   {
-    name: 'trainAgain',
+    name: 'train-again',
     data: createTodayData({ checkIn: GREEN, session: { setsByExerciseId: LAST_SETS } }),
     runSteps: ({ page, t }) => clickButton(page, t('today.done.trainAgain')),
   },
   {
-    name: 'unsavedSession',
+    name: 'unsaved-session',
     data: createTodayData({
       session: { setsByExerciseId: LAST_SETS, date: '2027-01-10', state: 'abandoned', feel: null },
     }),
