@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from '../today/todayDriver';
 
 beforeEach(async () => {
   await renderApp();
-  await pressButton('Accept and start');
+  await pressControl('Accept and start');
 });
 
 test('after onboarding, Today offers to create a routine or import history', () => {
@@ -14,7 +14,7 @@ test('after onboarding, Today offers to create a routine or import history', () 
 });
 
 test('after onboarding, History is empty', async () => {
-  await fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+  await pressControl('History', 'tab');
 
   expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildData, buildSession } from '../support/builders';
-import { openSession, pressControl, readCurrentSet } from '../support/sessionScreen';
+import { pressControl } from '../support/controls';
+import { openSession, readCurrentSet } from '../support/sessionScreen';
 
 const data = buildData({ sessions: [buildSession({ sets: '60×12,12,12' })] });
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { CATALOG } from '../../src/constants/catalog';
 import { buildData, buildDay, buildExercise, buildItem, buildSession } from '../support/builders';
-import { openSession, pressControl, readCurrentSet } from '../support/sessionScreen';
+import { pressControl } from '../support/controls';
+import { openSession, readCurrentSet } from '../support/sessionScreen';
 
 const data = buildData({
   exercises: [buildCatalogExercise('deadlift'), buildCatalogExercise('latPulldown')],

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTwoExerciseData } from '../support/builders';
+import { pressControl, typeInField } from '../support/controls';
 import {
   confirmSets,
   finishWithFeel,
   openSession,
-  pressControl,
   readStoredRecords,
-  typeInField,
 } from '../support/sessionScreen';
 
 test.each(['Skip', 'Swap'])(

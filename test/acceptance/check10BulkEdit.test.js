@@ -1,6 +1,6 @@
 import { openRoutine, readItemRows } from '../routine/routineDriver';
 import { buildDay, buildItem, buildTwoExerciseData } from '../support/builders';
-import { pressControl, typeInField } from '../support/sessionScreen';
+import { pressControl, typeInField } from '../support/controls';
 
 function buildTwoDayData() {
   const items = [buildItem({ id: 'item-heavy', sets: 5, repMin: 4, repMax: 6, restSec: 180 })];

@@ -1,14 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderSettings } from '../settings/settingsSupport';
+import { renderSettings } from '../settings/settingsDriver';
 import { buildFullData } from '../support/buildFullData';
+import { pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
 async function renderDeleteScreen() {
   const data = await buildFullData();
   const settings = { ...data.settings, checkInReminder: '07:30' };
   const services = await renderSettings({ data: { ...data, settings } });
-  await pressButton('Delete all data');
+  await pressControl('Delete all data');
   return services;
 }
 
@@ -18,7 +19,7 @@ function typeConfirmation(text) {
 
 async function deleteEverything() {
   await typeConfirmation('DELETE');
-  await pressButton('Delete everything');
+  await pressControl('Delete everything');
 }
 
 test('typing DELETE returns the app to onboarding with no records', async () => {
@@ -53,7 +54,7 @@ test('onboarding then leads to Today and an empty app', async () => {
   await renderDeleteScreen();
   await deleteEverything();
 
-  await pressButton('Accept and start');
+  await pressControl('Accept and start');
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   expect(screen.getByRole('button', { name: 'Create routine' })).toBeOnTheScreen();
@@ -70,15 +71,15 @@ test.each(['', 'DELET', 'delete'])('typing %j does not enable the deletion', asy
 test('a backup can be exported first', async () => {
   const { files } = await renderDeleteScreen();
 
-  await pressButton(/^Export a backup first/);
+  await pressControl(/^Export a backup first/);
 
   expect(JSON.parse(files.sharedFiles[0].text).sessions).toHaveLength(3);
 });
 
 test('the word is DELETE in Spanish too', async () => {
   await renderApp({ data: { settings: { language: 'es' } } });
-  await pressControl('tab', 'Ajustes');
-  await pressButton('Borrar todos los datos');
+  await pressControl('Ajustes', 'tab');
+  await pressControl('Borrar todos los datos');
 
   await fireEvent.changeText(screen.getByLabelText('Escribe «DELETE» para confirmar'), 'DELETE');
 

@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { navigationRef } from '../../src/components/navigationRef';
 import { DARK_THEME } from '../../src/theme/themes';
-import { renderApp } from '../support/renderApp';
+import { getRouteName, renderApp } from '../support/renderApp';
 
 async function renderOnboardedApp() {
   const services = await renderApp();
@@ -50,7 +49,7 @@ test('opens the root screen of the pressed tab', async () => {
   await fireEvent.press(screen.getByRole('tab', { name: 'History' }));
 
   expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
-  expect(navigationRef.getCurrentRoute().name).toBe('History');
+  expect(getRouteName()).toBe('History');
 });
 
 test('hides the tab bar only while the keyboard is open', async () => {

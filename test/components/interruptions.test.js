@@ -1,18 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../src/components/navigationRef';
 import { DAY_MS } from '../../src/utils/time';
-import { openDialog, openExerciseEditor, openRoutine, readField } from '../routine/routineDriver';
+import { openExerciseEditor, openRoutine } from '../routine/routineDriver';
 import { buildTwoExerciseData } from '../support/builders';
-import {
-  chooseMenuAction,
-  confirmSets,
-  openSession,
-  pressControl,
-  typeInField,
-} from '../support/sessionScreen';
-
-const getRouteName = () => navigationRef.getCurrentRoute().name;
+import { pressControl, readField, typeInField } from '../support/controls';
+import { getRouteName } from '../support/renderApp';
+import { chooseMenuAction, confirmSets, openSession } from '../support/sessionScreen';
 
 /** An open overlay hides the tabs from the accessibility tree. */
 const isOverlayOpen = () => screen.queryAllByRole('tab').length === 0;
@@ -37,7 +30,7 @@ describe('a notification press that opens another screen', () => {
 
   test('cancels a dialog', async () => {
     const { notifier } = await openExerciseEditor('Bench Press');
-    await openDialog('Delete exercise');
+    await pressControl('Delete exercise');
 
     await act(() => notifier.press('today'));
 
@@ -57,7 +50,7 @@ describe('a notification press that opens another screen', () => {
 
   test('keeps asking when the question about an edited sheet is already open', async () => {
     const { notifier } = await openEditedSheet();
-    await openDialog('Close');
+    await pressControl('Close');
 
     await act(() => notifier.press('today'));
     await pressControl('Discard');
@@ -91,7 +84,7 @@ test('the rest timer asks before it closes an edited screen', async () => {
 
 test('a session that is abandoned closes its dialog', async () => {
   const { clock } = await openSession({ data: buildTwoExerciseData() });
-  await openDialog('Finish');
+  await pressControl('Finish');
 
   await act(() => clock.advance(DAY_MS));
 

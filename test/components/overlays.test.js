@@ -6,6 +6,7 @@ import { ActionSheet } from '../../src/components/ActionSheet';
 import { Button } from '../../src/components/Button';
 import { OptionSheet } from '../../src/components/OptionSheet';
 import { useConfirm } from '../../src/components/useConfirm';
+import { pressControl } from '../support/controls';
 import { renderComponent } from '../support/renderComponent';
 
 function DayMenu({ onAnswer }) {
@@ -26,13 +27,9 @@ function DayMenu({ onAnswer }) {
   );
 }
 
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
-
 async function openMenu(onAnswer) {
   await renderComponent(<DayMenu onAnswer={onAnswer} />);
-  await pressButton('Menu');
+  await pressControl('Menu');
 }
 
 test('hides the screen from screen readers while a sheet is open', async () => {
@@ -74,9 +71,9 @@ test.each([
 ])('resolves a dialog opened from a menu: %s gives %s', async (buttonName, expectedAnswer) => {
   const onAnswer = jest.fn();
   await openMenu(onAnswer);
-  await pressButton('Delete');
+  await pressControl('Delete');
 
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 
   expect(onAnswer.mock.calls).toEqual([[expectedAnswer]]);
   expect(screen.getByRole('button', { name: 'Menu' })).toBeOnTheScreen();

@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { AppText } from '../../src/components/AppText';
 import { BackHeader } from '../../src/components/BackHeader';
 import { Button } from '../../src/components/Button';
 import { useUnsavedChangesGuard } from '../../src/components/useUnsavedChangesGuard';
+import { pressControl } from '../support/controls';
 import { renderComponent } from '../support/renderComponent';
 
 const Stack = createNativeStackNavigator();
@@ -36,15 +37,11 @@ function renderEditedForm() {
   );
 }
 
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('stays on an edited form after Keep editing', async () => {
   await renderEditedForm();
 
-  await pressButton('Back');
-  await pressButton('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
 
   expect(screen.getByText('Editor')).toBeOnTheScreen();
 });
@@ -52,8 +49,8 @@ test('stays on an edited form after Keep editing', async () => {
 test('leaves an edited form after Discard', async () => {
   await renderEditedForm();
 
-  await pressButton('Back');
-  await pressButton('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
 
   expect(screen.getByText('List')).toBeOnTheScreen();
 });
@@ -61,7 +58,7 @@ test('leaves an edited form after Discard', async () => {
 test('leaves without a question after a save', async () => {
   await renderEditedForm();
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('List')).toBeOnTheScreen();
 });

@@ -1,16 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { navigationRef } from '../../src/components/navigationRef';
 import { buildExercise, buildSession } from '../support/builders';
-import { getButton, openHistory, pressButton, pressRadio, queryButton } from './historyDriver';
+import { getButton, pressControl, queryButton, searchExercises } from '../support/controls';
+import { openHistory } from './historyDriver';
 
 /** `setsByDate` maps a date to the notation of its Bench Press sets. */
 async function openProgress(setsByDate, exerciseFields) {
   const sessions = Object.entries(setsByDate).map(([date, sets]) => buildSession({ date, sets }));
   await openHistory({ sessions, exercises: [buildExercise(exerciseFields)] });
-  await pressRadio('Exercises');
-  await pressButton(/^Bench Press/);
+  await pressControl('Exercises', 'radio');
+  await pressControl(/^Bench Press/);
 }
 
 describe('the list of exercises', () => {
@@ -18,7 +19,7 @@ describe('the list of exercises', () => {
     const row = buildExercise({ id: 'row', name: 'Barbell Row', primaryMuscle: 'back' });
     const session = buildSession({ exercises: [{ sets: '60×9,10' }, { exerciseId: 'row' }] });
     await openHistory({ exercises: [buildExercise(), row], sessions: [session] });
-    await pressRadio('Exercises');
+    await pressControl('Exercises', 'radio');
   }
 
   test('shows the latest top set and its date', async () => {
@@ -30,7 +31,7 @@ describe('the list of exercises', () => {
   test.each(['row', 'BACK'])('finds only Barbell Row for "%s"', async (query) => {
     await openExercises();
 
-    await fireEvent.changeText(screen.getByRole('searchbox'), query);
+    await searchExercises(query);
 
     expect(getButton(/^Barbell Row/)).toBeOnTheScreen();
     expect(queryButton(/^Bench Press/)).not.toBeOnTheScreen();
@@ -55,7 +56,7 @@ test('reads the point nearest to a tap', async () => {
 test('leaves a session of five months ago out of three months', async () => {
   await openProgress({ '2026-08-10': '50×10', '2027-01-07': '60×10' });
 
-  await pressRadio('3 months');
+  await pressControl('3 months', 'radio');
 
   expect(screen.getByRole('img', { name: /1 session: 60 kg × 10/ })).toBeOnTheScreen();
 });
@@ -63,7 +64,7 @@ test('leaves a session of five months ago out of three months', async () => {
 test('names the last session when the range has none', async () => {
   await openProgress({ '2025-08-10': '50×10' });
 
-  await pressRadio('1 year');
+  await pressControl('1 year', 'radio');
 
   expect(screen.getByText(/The last one was on 10 Aug 2025/)).toBeOnTheScreen();
 });
@@ -95,8 +96,8 @@ test('says that an exercise no longer exists', async () => {
 test('counts no jumps for an exercise that has only imported sessions', async () => {
   await openHistory({ sessions: [buildSession({ source: 'import' })] });
 
-  await pressRadio('Exercises');
-  await pressButton(/^Bench Press/);
+  await pressControl('Exercises', 'radio');
+  await pressControl(/^Bench Press/);
 
   expect(screen.getByLabelText('Sessions: 1')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Jumps/)).not.toBeOnTheScreen();

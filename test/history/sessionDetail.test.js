@@ -1,20 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCheckIn, buildExercise, buildSession } from '../support/builders';
-import { getButton, openHistory, pressButton, pressRadio, queryButton } from './historyDriver';
+import { getButton, pressControl, queryButton, readField, typeInField } from '../support/controls';
+import { openHistory } from './historyDriver';
 
 async function openDetail(sessionOptions, dataOptions) {
   await openHistory({ sessions: [buildSession(sessionOptions)], ...dataOptions });
-  await pressButton(/^Thursday 7 January/);
+  await pressControl(/^Thursday 7 January/);
 }
 
 function openDetailWithCheckIn(checkInOptions) {
   const checkIn = buildCheckIn({ date: '2027-01-07', ...checkInOptions });
   return openDetail({ checkInId: checkIn.id }, { checkIns: [checkIn] });
-}
-
-function typeWeight(text) {
-  return fireEvent.changeText(screen.getByLabelText(/^Weight/), text);
 }
 
 describe('what it shows', () => {
@@ -77,9 +74,9 @@ describe('corrections', () => {
   test('a set corrected from 600 kg to 60 kg shows at once', async () => {
     await openDetail({ sets: '600×10' });
 
-    await pressButton(/Set 1, 600 kg × 10$/);
-    await typeWeight('60');
-    await pressButton('Save');
+    await pressControl(/Set 1, 600 kg × 10$/);
+    await typeInField(/^Weight/, '60');
+    await pressControl('Save');
 
     expect(getButton(/Set 1, 60 kg × 10$/)).toBeOnTheScreen();
   });
@@ -87,9 +84,9 @@ describe('corrections', () => {
   test('a weight of 1001 kg is refused with its limits', async () => {
     await openDetail({ sets: '60×10' });
 
-    await pressButton(/Set 1, 60 kg × 10$/);
-    await typeWeight('1001');
-    await pressButton('Save');
+    await pressControl(/Set 1, 60 kg × 10$/);
+    await typeInField(/^Weight/, '1001');
+    await pressControl('Save');
 
     expect(screen.getByText('Use 0 to 1000')).toBeOnTheScreen();
   });
@@ -97,9 +94,9 @@ describe('corrections', () => {
   test('closing the sheet after typing asks first', async () => {
     await openDetail({ sets: '60×10' });
 
-    await pressButton(/Set 1, 60 kg × 10$/);
-    await typeWeight('65');
-    await pressButton('Close');
+    await pressControl(/Set 1, 60 kg × 10$/);
+    await typeInField(/^Weight/, '65');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -107,9 +104,9 @@ describe('corrections', () => {
   test('a working set can become a warm-up', async () => {
     await openDetail({ sets: '40×10 60×8' });
 
-    await pressButton(/Set 1, 40 kg × 10$/);
-    await pressRadio('Warm-up');
-    await pressButton('Save');
+    await pressControl(/Set 1, 40 kg × 10$/);
+    await pressControl('Warm-up', 'radio');
+    await pressControl('Save');
 
     expect(getButton(/Warm-up 1, 40 kg × 10$/)).toBeOnTheScreen();
   });
@@ -117,19 +114,19 @@ describe('corrections', () => {
   test('an added set starts from the last working set', async () => {
     await openDetail({ sets: '60×10,9' });
 
-    await pressButton('Add set to Bench Press');
-    await pressButton('Save');
+    await pressControl('Add set to Bench Press');
+    await pressControl('Save');
 
     expect(getButton(/Set 3, 60 kg × 9$/)).toBeOnTheScreen();
   });
 
   test('a deleted set returns with Undo', async () => {
     await openDetail({ sets: '60×10,9' });
-    await pressButton(/Set 1, 60 kg × 10$/);
-    await pressButton('Delete set');
+    await pressControl(/Set 1, 60 kg × 10$/);
+    await pressControl('Delete set');
     expect(queryButton(/60 kg × 10$/)).not.toBeOnTheScreen();
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(getButton(/Set 1, 60 kg × 10$/)).toBeOnTheScreen();
   });
@@ -137,8 +134,8 @@ describe('corrections', () => {
   test('deleting the only set says that the session goes with it', async () => {
     await openDetail({ sets: '60×10' });
 
-    await pressButton(/Set 1, 60 kg × 10$/);
-    await pressButton('Delete set');
+    await pressControl(/Set 1, 60 kg × 10$/);
+    await pressControl('Delete set');
 
     expect(screen.getByText(/deletes the whole session/)).toBeOnTheScreen();
   });
@@ -146,8 +143,8 @@ describe('corrections', () => {
   test('the feel can be changed', async () => {
     await openDetail({ feel: 'right' });
 
-    await pressButton('How it felt, Just right');
-    await pressRadio('Very heavy');
+    await pressControl('How it felt, Just right');
+    await pressControl('Very heavy', 'radio');
 
     expect(getButton('How it felt, Very heavy')).toBeOnTheScreen();
   });
@@ -155,8 +152,8 @@ describe('corrections', () => {
   test('an unfinished session can be saved as finished', async () => {
     await openDetail({ state: 'abandoned', feel: null });
 
-    await pressButton('Save as finished');
-    await pressRadio('Easy');
+    await pressControl('Save as finished');
+    await pressControl('Easy', 'radio');
 
     expect(getButton('How it felt, Easy')).toBeOnTheScreen();
   });
@@ -164,8 +161,8 @@ describe('corrections', () => {
   test('a confirmed deletion returns to the list without the session', async () => {
     await openDetail();
 
-    await pressButton('Delete session');
-    await pressButton('Delete');
+    await pressControl('Delete session');
+    await pressControl('Delete');
 
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
   });
@@ -173,20 +170,20 @@ describe('corrections', () => {
   test('a cancelled deletion keeps the session', async () => {
     await openDetail();
 
-    await pressButton('Delete session');
-    await pressButton('Cancel');
+    await pressControl('Delete session');
+    await pressControl('Cancel');
 
     expect(getButton(/Set 1, 60 kg × 10$/)).toBeOnTheScreen();
   });
 
   test('a detail further down the stack says that its session was deleted', async () => {
     await openDetail();
-    await pressButton(/view progress$/);
-    await pressButton(/^Thu 7 Jan/);
-    await pressButton('Delete session');
-    await pressButton('Delete');
+    await pressControl(/view progress$/);
+    await pressControl(/^Thu 7 Jan/);
+    await pressControl('Delete session');
+    await pressControl('Delete');
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('This session is gone')).toBeOnTheScreen();
   });
@@ -194,18 +191,18 @@ describe('corrections', () => {
 
 test('a set logged in kg steps by 2.5 kg after its exercise changed to lb', async () => {
   await openDetail({ sets: '60×10' }, { exercises: [buildExercise({ unit: 'lb' })] });
-  await pressButton(/^Edit Bench Press/);
+  await pressControl(/^Edit Bench Press/);
 
-  await pressButton(/^Increase Weight/i);
+  await pressControl(/^Increase Weight/i);
 
-  expect(screen.getByLabelText(/^Weight/).props.value).toBe('62.5');
+  expect(readField(/^Weight/)).toBe('62.5');
 });
 
 test('a set added to an import with only a warm-up starts from that warm-up', async () => {
   await openDetail({ source: 'import', sets: [{ weight: 40, reps: 6, kind: 'warmup' }] });
 
-  await pressButton('Add set to Bench Press');
-  await pressButton('Save');
+  await pressControl('Add set to Bench Press');
+  await pressControl('Save');
 
   expect(getButton('Edit Bench Press, Set 1, 40 kg × 6')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCheckIn, buildSession } from '../support/builders';
-import { getButton, openHistory, pressButton, pressRadio, queryButton } from './historyDriver';
+import { getButton, pressControl, queryButton } from '../support/controls';
+import { openHistory } from './historyDriver';
 
 test('offers the import when there is no session', async () => {
   await openHistory();
@@ -58,8 +59,8 @@ describe('a session at 00:55 local time, on the UTC day before', () => {
   test('is on its local date in the graph', async () => {
     await openHistory({ sessions });
 
-    await pressRadio('Exercises');
-    await pressButton(/^Bench Press/);
+    await pressControl('Exercises', 'radio');
+    await pressControl(/^Bench Press/);
 
     expect(screen.getByRole('img', { name: /on 1 Jan\.$/ })).toBeOnTheScreen();
   });
@@ -73,7 +74,7 @@ describe('the calendar', () => {
   test('opens the session of a day', async () => {
     await openHistory({ sessions: [buildSession({ sets: '60×10' })] });
 
-    await pressButton(/^Thursday 7 January/);
+    await pressControl(/^Thursday 7 January/);
 
     expect(getButton('Edit Bench Press, Set 1, 60 kg × 10')).toBeOnTheScreen();
   });
@@ -82,8 +83,8 @@ describe('the calendar', () => {
     const morning = { id: 'morning', dayName: 'Legs', startedAt: '2027-01-07T08:00:00' };
     await openHistory({ sessions: [buildSession(), buildSession({ ...morning, sets: '80×5' })] });
 
-    await pressButton(/^Thursday 7 January.*2 sessions$/);
-    await pressButton(/^Legs/);
+    await pressControl(/^Thursday 7 January.*2 sessions$/);
+    await pressControl(/^Legs/);
 
     expect(getButton('Edit Bench Press, Set 1, 80 kg × 5')).toBeOnTheScreen();
   });
@@ -91,7 +92,7 @@ describe('the calendar', () => {
   test('passes over the months without a session', async () => {
     await openHistory({ sessions: sessionsOverYears });
 
-    await pressButton('Previous month');
+    await pressControl('Previous month');
 
     expect(getButton(/^September 2026/)).toBeOnTheScreen();
   });
@@ -99,9 +100,9 @@ describe('the calendar', () => {
   test('starts the list at the month chosen by year and name', async () => {
     await openHistory({ sessions: sessionsOverYears });
 
-    await pressButton(/choose another month$/);
-    await pressRadio('2023');
-    await pressRadio('May 2023, 1 session');
+    await pressControl(/choose another month$/);
+    await pressControl('2023', 'radio');
+    await pressControl('May 2023, 1 session', 'radio');
 
     expect(getButton(/^Day 2023-05-10/)).toBeOnTheScreen();
     expect(queryButton(/^Day 2027-01-07/)).not.toBeOnTheScreen();
@@ -111,11 +112,11 @@ describe('the calendar', () => {
 test('deleting the only session of the chosen month shows the month before it', async () => {
   const dates = ['2027-01-07', '2026-12-07', '2026-11-07'];
   await openHistory({ sessions: dates.map((date) => buildSession({ date })) });
-  await pressButton('Previous month');
-  await pressButton(/^Upper A.*7 Dec/);
+  await pressControl('Previous month');
+  await pressControl(/^Upper A.*7 Dec/);
 
-  await pressButton('Delete session');
-  await pressButton('Delete');
+  await pressControl('Delete session');
+  await pressControl('Delete');
 
   expect(getButton(/^November 2026/)).toBeOnTheScreen();
 });

@@ -3,9 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { seedStorage } from '../../dev/seedStorage';
 import { createStandInFiles } from '../../dev/standIns/createStandInFiles';
 import { buildData, buildSession } from '../support/builders';
+import { pressControl } from '../support/controls';
 import { createFakeStorage } from '../support/createFakeStorage';
 import { buildBackupText, PUSH_PULL_CSV } from '../support/importFiles';
-import { pickFile, pressWhenShown } from './importDriver';
+import { pickFile } from './importDriver';
 
 const AMBIGUOUS_CSV = 'Date,Exercise,Weight,Reps\n03/04/2025,Squat,100,5';
 
@@ -21,7 +22,7 @@ test('shows the source, the dates and the counts of a CSV', async () => {
 test('lists the exercises that the lifter already has', async () => {
   await pickFile({ text: PUSH_PULL_CSV }, { data: buildData() });
 
-  await pressWhenShown('Exercises you already have, 1');
+  await pressControl('Exercises you already have, 1');
 
   expect(screen.getByText('Chest · Barbell · kg')).toBeOnTheScreen();
 });
@@ -36,8 +37,8 @@ test('names the reason and the number of a skipped row', async () => {
 test("asks for the date order and the unit with the file's own example", async () => {
   await pickFile({ text: AMBIGUOUS_CSV });
 
-  await pressWhenShown(/^Month first, Tuesday,? 4 March 2025$/);
-  await pressWhenShown('Pounds, 100 lb × 5');
+  await pressControl(/^Month first, Tuesday,? 4 March 2025$/);
+  await pressControl('Pounds, 100 lb × 5');
 
   expect(await screen.findByText('4 Mar 2025')).toBeOnTheScreen();
   expect(screen.getByText('Pounds · Month first')).toBeOnTheScreen();
@@ -45,9 +46,9 @@ test("asks for the date order and the unit with the file's own example", async (
 
 test('asks again when the lifter changes an answer', async () => {
   await pickFile({ text: PUSH_PULL_CSV.replace(' (kg)', '') });
-  await pressWhenShown(/^Pounds/);
+  await pressControl(/^Pounds/);
 
-  await pressWhenShown('Pounds, Change');
+  await pressControl('Pounds, Change');
 
   expect(await screen.findByText('Kilos or pounds?')).toBeOnTheScreen();
 });
@@ -66,7 +67,7 @@ test('an error names the missing column and leads to another file', async () => 
   await screen.findByText('Missing column: reps');
   files.queueFile({ name: 'fixed.csv', text: PUSH_PULL_CSV });
 
-  await pressWhenShown('Choose another file');
+  await pressControl('Choose another file');
 
   expect(await screen.findByLabelText('Sessions: 4')).toBeOnTheScreen();
 });
@@ -79,7 +80,7 @@ test('a refusal for unreadable data ends once a retry reads it', async () => {
   await screen.findByText(/^Importing now could duplicate/);
   storage.clearFailures();
 
-  await pressWhenShown('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Exercises you already have')).toBeOnTheScreen();
 });

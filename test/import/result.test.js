@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../support/controls';
 import { buildCsvRows, PUSH_PULL_CSV } from '../support/importFiles';
-import { importFile, pickFile, pressWhenShown } from './importDriver';
+import { importFile, pickFile } from './importDriver';
 
 const UNKNOWN_EXERCISES_CSV = [
   PUSH_PULL_CSV,
@@ -13,7 +14,7 @@ const UNKNOWN_EXERCISES_CSV = [
 test('leads from Settings to Today with the due day planned', async () => {
   await importFile(PUSH_PULL_CSV);
 
-  await pressWhenShown('Go to Today');
+  await pressControl('Go to Today');
 
   expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Push' })).toBeOnTheScreen();
@@ -21,9 +22,9 @@ test('leads from Settings to Today with the due day planned', async () => {
 
 test('saves no routine when the lifter turns the offer off', async () => {
   const { storage } = await pickFile({ text: PUSH_PULL_CSV });
-  await fireEvent.press(await screen.findByRole('switch', { name: 'Build my 2-day routine' }));
+  await pressControl('Build my 2-day routine', 'switch');
 
-  await pressWhenShown('Import');
+  await pressControl('Import');
 
   expect(await screen.findByText(/^Create a routine and/)).toBeOnTheScreen();
   expect(JSON.parse(storage.entries.get('routineDays')).records).toEqual([]);
@@ -32,7 +33,7 @@ test('saves no routine when the lifter turns the offer off', async () => {
 test('leads to Create routine when no workout repeats', async () => {
   await importFile('Date,Exercise,Weight (kg),Reps\n2027-01-04,Squat,100,5');
 
-  await pressWhenShown('Create routine');
+  await pressControl('Create routine');
 
   expect(screen.getByText('Blank routine')).toBeOnTheScreen();
 });
@@ -40,8 +41,8 @@ test('leads to Create routine when no workout repeats', async () => {
 test('dropping the due day makes the next one due', async () => {
   await importFile(PUSH_PULL_CSV);
 
-  await pressWhenShown('Options for Push');
-  await pressWhenShown(/^Delete day/);
+  await pressControl('Options for Push');
+  await pressControl(/^Delete day/);
 
   expect(screen.getByText(/^Up next: Pull/)).toBeOnTheScreen();
 });
@@ -49,8 +50,8 @@ test('dropping the due day makes the next one due', async () => {
 test('Undo removes everything that the import stored', async () => {
   const { storage } = await importFile(PUSH_PULL_CSV);
 
-  await pressWhenShown('Undo');
-  await pressWhenShown('Undo import');
+  await pressControl('Undo');
+  await pressControl('Undo import');
 
   expect(await screen.findByText('Import undone')).toBeOnTheScreen();
   expect([...storage.entries.keys()]).toEqual(['settings']);
@@ -59,12 +60,12 @@ test('Undo removes everything that the import stored', async () => {
 test('claims success only once a failed write is retried', async () => {
   const { storage } = await pickFile({ text: PUSH_PULL_CSV });
   storage.failWrites();
-  await pressWhenShown('Import');
+  await pressControl('Import');
   await screen.findByText('Not saved yet');
   expect(screen.queryByText('History imported')).toBeNull();
   storage.clearFailures();
 
-  await pressWhenShown('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('History imported')).toBeOnTheScreen();
 });
@@ -72,7 +73,7 @@ test('claims success only once a failed write is retried', async () => {
 describe('the review list', () => {
   beforeEach(async () => {
     await importFile(UNKNOWN_EXERCISES_CSV);
-    await pressWhenShown(/^2 exercises to review/);
+    await pressControl(/^2 exercises to review/);
   });
 
   test('has the most used exercise first', () => {
@@ -83,10 +84,10 @@ describe('the review list', () => {
   });
 
   test('loses an exercise once it has a muscle', async () => {
-    await pressWhenShown('Big Bertha, 2 sessions');
-    await fireEvent.press(screen.getByRole('radio', { name: 'Quads' }));
+    await pressControl('Big Bertha, 2 sessions');
+    await pressControl('Quads', 'radio');
 
-    await pressWhenShown('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('1 left')).toBeOnTheScreen();
   });

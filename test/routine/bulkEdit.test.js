@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, typeInField } from '../support/sessionScreen';
+import { pressControl, typeInField } from '../support/controls';
 import { openRoutine, readItemRows } from './routineDriver';
 
 // Bench Press rests 60 s and Barbell Row 90 s. Both have 3 sets.

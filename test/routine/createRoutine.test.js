@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildData } from '../support/builders';
+import { pressControl, typeInField } from '../support/controls';
 import { renderApp } from '../support/renderApp';
-import { pressControl, readCurrentSet, typeInField } from '../support/sessionScreen';
+import { readCurrentSet } from '../support/sessionScreen';
 import { readItemRows } from './routineDriver';
 
 beforeEach(() => renderApp({ data: buildData({ exercises: [], routineDays: [] }) }));

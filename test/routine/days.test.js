@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTwoExerciseData } from '../support/builders';
-import { openSession, pressControl, typeInField } from '../support/sessionScreen';
-import { openDialog, openRoutine, readCollection, readField, readItemNames } from './routineDriver';
+import { pressControl, readField, typeInField } from '../support/controls';
+import { openSession } from '../support/sessionScreen';
+import { openRoutine, readCollection, readItemNames } from './routineDriver';
 
 async function chooseDayAction(name) {
   await pressControl('Options for Upper A');
@@ -52,7 +53,7 @@ test('closing an edited name asks first', async () => {
   await chooseDayAction('Rename');
   await typeInField('Name', 'Push');
 
-  await openDialog('Close');
+  await pressControl('Close');
   await pressControl('Keep editing');
 
   expect(readField('Name')).toBe('Push');

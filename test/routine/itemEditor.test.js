@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, typeInField } from '../support/sessionScreen';
-import { openDialog, openRoutine, readCollection, readField, readItemNames } from './routineDriver';
+import { pressControl, readField, typeInField } from '../support/controls';
+import { openRoutine, readCollection, readItemNames } from './routineDriver';
 
 let services;
 
@@ -67,7 +67,7 @@ test('deleting the exercise returns to the routine, even from an edited item', a
   await typeInField('Sets', '5');
 
   await pressControl(/^Edit exercise/);
-  await openDialog('Delete exercise');
+  await pressControl('Delete exercise');
   await pressControl('Delete');
 
   expect(readItemNames()).toEqual(['Barbell Row']);

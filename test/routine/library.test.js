@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildData, buildExercise } from '../support/builders';
-import { pressControl, typeInField } from '../support/sessionScreen';
-import {
-  openDialog,
-  openExerciseEditor,
-  openLibrary,
-  readCollection,
-  readField,
-  searchExercises,
-} from './routineDriver';
+import { pressControl, readField, searchExercises, typeInField } from '../support/controls';
+import { openExerciseEditor, openLibrary, readCollection } from './routineDriver';
 
 function buildUnreviewedData() {
   const unreviewed = buildExercise({
@@ -134,7 +127,7 @@ test('leaving an edited exercise asks first', async () => {
 test('deleting says first what happens to the routine and to History', async () => {
   await openExerciseEditor('Bench Press');
 
-  await openDialog('Delete exercise');
+  await pressControl('Delete exercise');
 
   expect(
     screen.getByText(
@@ -148,7 +141,7 @@ test('a deleted exercise with history is brought back from the library', async (
     buildData({ exercises: [buildExercise({ archived: true })], routineDays: [] }),
   );
 
-  await openDialog(/^Bench Press,/);
+  await pressControl(/^Bench Press,/);
   await pressControl('Bring it back');
 
   expect(readCollection(services, 'exercises')[0].archived).toBe(false);
@@ -161,7 +154,7 @@ test.each([
   const services = await openExerciseEditor('Bench Press');
 
   await pressControl(/^Merge into another/);
-  await openDialog(/^Dumbbell Press,/);
+  await pressControl(/^Dumbbell Press,/);
   await pressControl(answer);
 
   expect(readCollection(services, 'exercises').map(({ id }) => id)).toEqual(expectedIds);

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildData, buildExercise, buildTwoExerciseData } from '../support/builders';
-import { openSession, pressControl, typeInField } from '../support/sessionScreen';
-import { openRoutine, readCollection, readItemNames, searchExercises } from './routineDriver';
+import { pressControl, searchExercises, typeInField } from '../support/controls';
+import { openSession } from '../support/sessionScreen';
+import { openRoutine, readCollection, readItemNames } from './routineDriver';
 
 async function openDayPicker(data) {
   const services = await openRoutine(data);

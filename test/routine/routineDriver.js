@@ -1,8 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildTwoExerciseData } from '../support/builders';
+import { pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
-import { pressControl } from '../support/sessionScreen';
 
 /** Launches on `data` and opens the Routine tab. */
 export async function openRoutine(data = buildTwoExerciseData()) {
@@ -21,19 +21,6 @@ export async function openExerciseEditor(name, data) {
   const services = await openLibrary(data);
   await pressControl(new RegExp(`^${name},`));
   return services;
-}
-
-/** Presses a button whose handler awaits a dialog. `fireEvent` would wait for that handler to end. */
-export function openDialog(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
-export function searchExercises(query) {
-  return fireEvent.changeText(screen.getByRole('searchbox'), query);
-}
-
-export function readField(label) {
-  return screen.getByLabelText(label).props.value;
 }
 
 /** Returns the stored records of the `exercises` or `routineDays` collection. */

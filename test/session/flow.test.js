@@ -1,14 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildData, buildExercise, buildSession, buildTwoExerciseData } from '../support/builders';
+import { pressControl, typeInField } from '../support/controls';
 import {
   confirmSets,
   finishWithFeel,
   openSession,
-  pressControl,
   readCurrentSet,
   readStoredRecords,
-  typeInField,
 } from '../support/sessionScreen';
 
 const data = buildTwoExerciseData();

@@ -1,13 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTwoExerciseData } from '../support/builders';
+import { pressControl, typeInField } from '../support/controls';
 import {
   chooseMenuAction,
   confirmSets,
   openSession,
-  pressControl,
   readCurrentSet,
-  typeInField,
 } from '../support/sessionScreen';
 
 const data = buildTwoExerciseData();

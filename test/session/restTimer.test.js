@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildTwoExerciseData } from '../support/builders';
-import { advanceTimers, renderApp } from '../support/renderApp';
-import { confirmSets, openSession, pressControl } from '../support/sessionScreen';
+import { pressControl } from '../support/controls';
+import { renderApp } from '../support/renderApp';
+import { advanceTimers } from '../support/renderWithServices';
+import { confirmSets, openSession } from '../support/sessionScreen';
 
 async function startRest() {
   const services = await openSession({ data: buildTwoExerciseData() });

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderSettings } from './settingsSupport';
+import { pressControl } from '../support/controls';
+import { renderSettings } from './settingsDriver';
 
 test('a backup is shared, and Settings shows its date', async () => {
   const { files } = await renderSettings();
 
-  await pressButton('Export, Never');
-  await pressButton(/^Full backup/);
+  await pressControl('Export, Never');
+  await pressControl(/^Full backup/);
 
   expect(files.sharedFiles).toMatchObject([{ name: 'setlight-backup-2027-01-11.json' }]);
   expect(screen.getByRole('button', { name: 'Export, Last: 11 Jan' })).toBeOnTheScreen();
@@ -15,8 +16,8 @@ test('a backup is shared, and Settings shows its date', async () => {
 test('the spreadsheet choice shares a CSV file', async () => {
   const { files } = await renderSettings();
 
-  await pressButton('Export, Never');
-  await pressButton(/^Spreadsheet/);
+  await pressControl('Export, Never');
+  await pressControl(/^Spreadsheet/);
 
   expect(files.sharedFiles).toMatchObject([{ mimeType: 'text/csv' }]);
 });
@@ -24,8 +25,8 @@ test('the spreadsheet choice shares a CSV file', async () => {
 test('the sheet is busy until the share sheet closes', async () => {
   await renderSettings({ services: { files: { shareFile: () => new Promise(() => {}) } } });
 
-  await pressButton('Export, Never');
-  await pressButton(/^Full backup/);
+  await pressControl('Export, Never');
+  await pressControl(/^Full backup/);
 
   expect(screen.getByRole('button', { name: /^Full backup/ })).toBeBusy();
   expect(screen.getByRole('button', { name: /^Spreadsheet/ })).toBeDisabled();
@@ -35,8 +36,8 @@ test('a failure shows a toast and leaves the sheet open for another try', async 
   const { files } = await renderSettings();
   files.setFailing(true);
 
-  await pressButton('Export, Never');
-  await pressButton(/^Full backup/);
+  await pressControl('Export, Never');
+  await pressControl(/^Full backup/);
 
   expect(await screen.findByText(/^Could not export/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Full backup/ })).toBeEnabled();

@@ -6,9 +6,10 @@ import { navigationRef } from '../../src/components/navigationRef';
 import { DAY_MS } from '../../src/utils/time';
 import { buildCheckIn, buildData } from '../support/builders';
 import { buildFullData } from '../support/buildFullData';
+import { pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/renderWithServices';
-import { pressButton, pressControl, renderSettings } from './settingsSupport';
+import { renderSettings } from './settingsDriver';
 
 const buildCheckedInData = () => buildData({ checkIns: [buildCheckIn()] });
 
@@ -56,10 +57,10 @@ test('a gym reminder returns to Today from a screen above it', async () => {
 test('a screen that was left does not reopen on a return to the Today tab', async () => {
   const { notifier } = await renderApp({ data: buildData() });
   await act(() => notifier.press('checkIn'));
-  await pressButton('Back');
+  await pressControl('Back');
 
-  await pressControl('tab', 'Settings');
-  await pressControl('tab', 'Today');
+  await pressControl('Settings', 'tab');
+  await pressControl('Today', 'tab');
 
   expect(getTodayRouteNames()).toEqual(['Today']);
 });
@@ -79,7 +80,7 @@ test('a press during onboarding is discarded', async () => {
   const { notifier } = await renderApp();
   await act(() => notifier.press('checkIn'));
 
-  await pressButton('Accept and start');
+  await pressControl('Accept and start');
 
   expect(getTodayRouteNames()).toEqual(['Today']);
 });

@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../src/components/navigationRef';
 import { DARK_THEME } from '../../src/theme/themes';
-import { pressButton, pressControl, renderSettings } from './settingsSupport';
+import { pressControl } from '../support/controls';
+import { getRouteName } from '../support/renderApp';
+import { renderSettings } from './settingsDriver';
 
 test('a new language applies at once to the screen and the tab bar', async () => {
   await renderSettings();
 
-  await pressButton('Language, English');
-  await pressControl('radio', 'Español');
+  await pressControl('Language, English');
+  await pressControl('Español', 'radio');
 
   expect(screen.getByRole('button', { name: 'Idioma, Español' })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeSelected();
@@ -17,8 +18,8 @@ test('a new language applies at once to the screen and the tab bar', async () =>
 test('the default unit changes to pounds', async () => {
   await renderSettings();
 
-  await pressButton('Default unit, kg');
-  await pressControl('radio', 'Pounds');
+  await pressControl('Default unit, kg');
+  await pressControl('Pounds', 'radio');
 
   expect(screen.getByRole('button', { name: 'Default unit, lb' })).toBeOnTheScreen();
 });
@@ -26,8 +27,8 @@ test('the default unit changes to pounds', async () => {
 test('the dark appearance overrides a light one', async () => {
   const { systemUi } = await renderSettings({ settings: { theme: 'light' } });
 
-  await pressButton('Appearance, Light');
-  await pressControl('radio', 'Dark');
+  await pressControl('Appearance, Light');
+  await pressControl('Dark', 'radio');
 
   expect(systemUi.calls.at(-1).args).toEqual([DARK_THEME.colors.background]);
 });
@@ -45,7 +46,7 @@ test.each([
 ])('%s opens route %s', async (label, routeName) => {
   await renderSettings();
 
-  await pressButton(label);
+  await pressControl(label);
 
-  expect(navigationRef.getCurrentRoute().name).toBe(routeName);
+  expect(getRouteName()).toBe(routeName);
 });

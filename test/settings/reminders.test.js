@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../src/utils/time';
-import { advanceTimers } from '../support/renderApp';
-import { createTestServices } from '../support/renderWithServices';
-import { pressButton, pressControl, renderSettings } from './settingsSupport';
+import { pressControl } from '../support/controls';
+import { advanceTimers, createTestServices } from '../support/renderWithServices';
+import { renderSettings } from './settingsDriver';
 
 // The clock starts on Monday 11 January 2027 at 18:00.
 const SUNDAY_SETTINGS = { gymReminder: { time: '10:00', weekdays: [0] } };
@@ -17,7 +17,7 @@ async function changePermission({ notifier, clock }, permission) {
 test('turning on the check-in reminder shows that it fires tomorrow at 7:30', async () => {
   await renderSettings();
 
-  await pressControl('switch', 'Check-in reminder');
+  await pressControl('Check-in reminder', 'switch');
 
   expect(screen.getByText('Next: tomorrow at 7:30')).toBeOnTheScreen();
 });
@@ -43,7 +43,7 @@ test('adding Thursday brings a Sunday reminder forward', async () => {
   await renderSettings({ settings: SUNDAY_SETTINGS });
   expect(screen.getByText('Next: Sun 17 Jan at 10:00')).toBeOnTheScreen();
 
-  await pressControl('checkbox', 'Thursday');
+  await pressControl('Thursday', 'checkbox');
 
   expect(screen.getByText('Next: Thu 14 Jan at 10:00')).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ test('adding Thursday brings a Sunday reminder forward', async () => {
 test('the only weekday stays checked, with an explanation', async () => {
   await renderSettings({ settings: SUNDAY_SETTINGS });
 
-  await pressControl('checkbox', 'Sunday');
+  await pressControl('Sunday', 'checkbox');
 
   expect(screen.getByRole('checkbox', { name: 'Sunday' })).toBeChecked();
   expect(screen.getByText(/Keep at least one day/)).toBeOnTheScreen();
@@ -63,8 +63,8 @@ test('a denial shows a banner that leads to the system settings', async () => {
   services.notifier.setPermissionAnswer('denied');
   await renderSettings({ services });
 
-  await pressControl('switch', 'Gym reminder');
-  await pressButton('Open settings');
+  await pressControl('Gym reminder', 'switch');
+  await pressControl('Open settings');
 
   expect(services.notifier.calls).toContainEqual({ method: 'openSettings', args: [] });
   expect(screen.queryByText(/^Next:/)).not.toBeOnTheScreen();
@@ -90,7 +90,7 @@ test('a scheduling error shows a banner', async () => {
   const { notifier } = await renderSettings();
   notifier.setFailing(true);
 
-  await pressControl('switch', 'Check-in reminder');
+  await pressControl('Check-in reminder', 'switch');
 
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ test('a reminder that is on without an answer to the permission offers to ask', 
   services.notifier.setPermission('undetermined');
   await renderSettings({ settings: SUNDAY_SETTINGS, services });
 
-  await pressButton('Allow notifications');
+  await pressControl('Allow notifications');
 
   expect(services.notifier.getScheduled()).toHaveLength(1);
 });

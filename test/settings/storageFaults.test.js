@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { seedStorage } from '../../dev/seedStorage';
-import { navigationRef } from '../../src/components/navigationRef';
 import { buildData, buildSession } from '../support/builders';
+import { pressControl } from '../support/controls';
 import { createFakeStorage } from '../support/createFakeStorage';
-import { advanceTimers, renderApp } from '../support/renderApp';
-import { pressButton, pressControl, renderSettings } from './settingsSupport';
+import { getRouteName, renderApp } from '../support/renderApp';
+import { advanceTimers } from '../support/renderWithServices';
+import { renderSettings } from './settingsDriver';
 
 /** Launches on a history of two months, after `damageStorage(storage)`. */
 async function renderDamagedApp(damageStorage) {
@@ -18,7 +19,7 @@ async function renderDamagedApp(damageStorage) {
 
 async function renderDamagedSettings(damageStorage) {
   const services = await renderDamagedApp(damageStorage);
-  await pressControl('tab', 'Settings');
+  await pressControl('Settings', 'tab');
   return services;
 }
 
@@ -44,15 +45,15 @@ describe('corrupt documents', () => {
   test('lead to a restore', async () => {
     await renderDamagedSettings(corruptKeys('routineDays'));
 
-    await pressButton('Restore a backup');
+    await pressControl('Restore a backup');
 
-    expect(navigationRef.getCurrentRoute().name).toBe('Import');
+    expect(getRouteName()).toBe('Import');
   });
 
   test('have a notice that can be dismissed', async () => {
     await renderDamagedSettings(corruptKeys('routineDays'));
 
-    await pressButton('Dismiss');
+    await pressControl('Dismiss');
 
     expect(screen.queryByText('Some data was damaged')).not.toBeOnTheScreen();
   });
@@ -61,7 +62,7 @@ describe('corrupt documents', () => {
     await renderDamagedApp(corruptKeys('settings'));
     expect(screen.getByText(/Your routine and your history are still here/)).toBeOnTheScreen();
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(screen.getByRole('button', { name: 'Accept and start' })).toBeOnTheScreen();
   });
@@ -74,7 +75,7 @@ describe('an unreadable month', () => {
     const { storage } = await renderDamagedSettings(failMonth);
     storage.clearFailures();
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.queryByText('Some data did not load')).not.toBeOnTheScreen();
   });
@@ -82,7 +83,7 @@ describe('an unreadable month', () => {
   test('reports a retry that fails', async () => {
     await renderDamagedSettings(failMonth);
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText(/It still did not load/)).toBeOnTheScreen();
   });
@@ -90,7 +91,7 @@ describe('an unreadable month', () => {
   test('warns that an export lacks it', async () => {
     await renderDamagedSettings(failMonth);
 
-    await pressButton('Export, Never');
+    await pressControl('Export, Never');
 
     expect(screen.getByText(/will be missing from an export/)).toBeOnTheScreen();
   });
@@ -98,7 +99,7 @@ describe('an unreadable month', () => {
   test('are named beside the export that comes before Delete all data', async () => {
     await renderDamagedSettings(failMonth);
 
-    await pressButton('Delete all data');
+    await pressControl('Delete all data');
 
     expect(screen.getByText(/will be missing from an export/)).toBeOnTheScreen();
   });
@@ -118,7 +119,7 @@ describe('unreadable settings', () => {
     const { storage } = await renderDamagedApp(failSettings);
     storage.clearFailures();
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
@@ -126,8 +127,8 @@ describe('unreadable settings', () => {
   test('do not lock the lifter out', async () => {
     await renderDamagedApp(failSettings);
 
-    await pressButton('Continue without it for now');
-    await pressButton('Accept and start');
+    await pressControl('Continue without it for now');
+    await pressControl('Accept and start');
 
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
@@ -142,7 +143,7 @@ describe('writes that keep failing', () => {
   async function failTwoWrites() {
     const services = await renderSettings();
     services.storage.failWrites();
-    await pressControl('switch', 'Check-in reminder');
+    await pressControl('Check-in reminder', 'switch');
     await retryWrites(services);
     return services;
   }
@@ -150,7 +151,7 @@ describe('writes that keep failing', () => {
   test('offer an export of the unsaved data', async () => {
     const { files } = await failTwoWrites();
 
-    await pressButton('Export now');
+    await pressControl('Export now');
 
     expect(JSON.parse(files.sharedFiles[0].text).settings.checkInReminder).toBe('07:30');
   });

@@ -1,8 +1,7 @@
 import { App } from '../../App';
 import { seedStorage } from '../../dev/seedStorage';
+import { navigationRef } from '../../src/components/navigationRef';
 import { createTestServices, renderWithServices } from './renderWithServices';
-
-export { advanceTimers } from './renderWithServices';
 
 /**
  * Renders the real App on stand-ins and returns the services once it has loaded.
@@ -15,4 +14,8 @@ export async function renderApp({ data, services: serviceOptions } = {}) {
   if (data) await seedStorage(services.storage, data);
   await renderWithServices(<App services={services} />, services);
   return services;
+}
+
+export function getRouteName() {
+  return navigationRef.getCurrentRoute().name;
 }

@@ -1,16 +1,8 @@
 // Drives the Session screen of the real App.
 
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/screens/session/DoubleTapGuard';
 import { buildCheckIn } from './builders';
-import { advanceTimers, renderApp } from './renderApp';
-
-/** Presses the control with `name`, then waits as a lifter does before the next tap. */
-export async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
-}
+import { pressControl, readField } from './controls';
+import { renderApp } from './renderApp';
 
 /** Launches on `data` with a check-in of four equal ratings, and starts the session. */
 export async function openSession({ data, rating = 3, pains, services: serviceOptions }) {
@@ -34,13 +26,9 @@ export async function finishWithFeel(feel = 'Just right') {
   await pressControl(feel, 'radio');
 }
 
-export function typeInField(label, text) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 /** Returns the texts in the current set's weight and reps fields. */
 export function readCurrentSet() {
-  return ['Weight', 'Reps'].map((label) => screen.getByLabelText(label).props.value);
+  return ['Weight', 'Reps'].map(readField);
 }
 
 /** Returns the stored records of `collection` for January 2027. */

@@ -2,20 +2,21 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/components/navigationRef';
 import { buildCheckIn, buildData, buildTwoExerciseData } from '../support/builders';
-import { renderApp } from '../support/renderApp';
-import { getFace, getRouteName, markPain, pressButton, pressFaces } from './todayDriver';
+import { pressControl } from '../support/controls';
+import { getRouteName, renderApp } from '../support/renderApp';
+import { getFace, markPain, pressFaces } from './todayDriver';
 
 const SHARP_BACK = { zone: 'lowerBack', kind: 'sharp' };
 
 async function openCheckIn() {
   await renderApp({ data: buildTwoExerciseData() });
-  await pressButton('Check in');
+  await pressControl('Check in');
 }
 
 async function openPainStep() {
   await openCheckIn();
   await pressFaces([4, 4, 4, 4]);
-  await pressButton('Something hurts');
+  await pressControl('Something hurts');
 }
 
 function renderCheckedIn(options) {
@@ -25,9 +26,9 @@ function renderCheckedIn(options) {
 test('takes six taps from Today to the light', async () => {
   await renderApp({ data: buildData() });
 
-  await pressButton('Check in');
+  await pressControl('Check in');
   await pressFaces([3, 4, 3, 3]);
-  await pressButton('No pain, done');
+  await pressControl('No pain, done');
 
   expect(screen.getByText('Yellow: follow the plan')).toBeOnTheScreen();
 });
@@ -51,7 +52,7 @@ test('names the chosen face with a word', async () => {
 test('a skipped check-in is yellow and shows no score or rating', async () => {
   await openCheckIn();
 
-  await pressButton('Skip');
+  await pressControl('Skip');
 
   expect(screen.getByText('Yellow: follow the plan')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/Readiness score|Sleep: /)).not.toBeOnTheScreen();
@@ -60,7 +61,7 @@ test('a skipped check-in is yellow and shows no score or rating', async () => {
 test('a redo starts from the saved ratings', async () => {
   await renderCheckedIn({ rating: 2 });
 
-  await pressButton('Redo check-in');
+  await pressControl('Redo check-in');
 
   expect(getFace('Energy', 2)).toBeChecked();
 });
@@ -68,7 +69,7 @@ test('a redo starts from the saved ratings', async () => {
 test('a check-in after a skipped one starts without ratings', async () => {
   await renderCheckedIn({ rating: 3, skipped: true });
 
-  await pressButton('Check in');
+  await pressControl('Check in');
 
   expect(screen.queryByRole('radio', { checked: true })).not.toBeOnTheScreen();
 });
@@ -76,8 +77,8 @@ test('a check-in after a skipped one starts without ratings', async () => {
 test('a redo starts from the saved pains', async () => {
   await renderCheckedIn({ pains: [SHARP_BACK] });
 
-  await pressButton('Redo check-in');
-  await pressButton('It still hurts');
+  await pressControl('Redo check-in');
+  await pressControl('It still hurts');
 
   expect(screen.getByRole('radio', { name: 'Lower back: Sharp / joint' })).toBeChecked();
 });
@@ -85,8 +86,8 @@ test('a redo starts from the saved pains', async () => {
 test('a redo can clear the pain', async () => {
   await renderCheckedIn({ pains: [SHARP_BACK] });
 
-  await pressButton('Redo check-in');
-  await pressButton('Pain is gone');
+  await pressControl('Redo check-in');
+  await pressControl('Pain is gone');
 
   expect(screen.getByText('Green: push harder')).toBeOnTheScreen();
 });
@@ -94,7 +95,7 @@ test('a redo can clear the pain', async () => {
 test('a marker of the body map selects the chip of its zone', async () => {
   await openPainStep();
 
-  await pressButton('Body map: Upper back');
+  await pressControl('Body map: Upper back');
 
   expect(screen.getByRole('checkbox', { name: 'Upper back' })).toBeChecked();
 });
@@ -102,8 +103,8 @@ test('a marker of the body map selects the chip of its zone', async () => {
 test('a second tap on a marker clears its zone', async () => {
   await openPainStep();
 
-  await pressButton('Body map: Neck');
-  await pressButton('Body map: Neck');
+  await pressControl('Body map: Neck');
+  await pressControl('Body map: Neck');
 
   expect(screen.getByRole('checkbox', { name: 'Neck' })).not.toBeChecked();
 });
@@ -113,7 +114,7 @@ test('each zone keeps its own kind of pain', async () => {
 
   await markPain('Lower back', 'Sharp / joint');
   await markPain('Elbow', 'Dull');
-  await pressButton("See today's plan");
+  await pressControl("See today's plan");
 
   expect(screen.getByText('Lower back: this area is not trained today')).toBeOnTheScreen();
   expect(screen.getByText('Elbow: dull pain, stop if it gets worse')).toBeOnTheScreen();
@@ -122,9 +123,9 @@ test('each zone keeps its own kind of pain', async () => {
 test('pain reported after the check-in keeps its score', async () => {
   await renderCheckedIn({ rating: 5 });
 
-  await pressButton('Something hurts?');
+  await pressControl('Something hurts?');
   await markPain('Knee', 'Sharp / joint');
-  await pressButton("Update today's plan");
+  await pressControl("Update today's plan");
 
   expect(screen.getByLabelText('Readiness score: 20 of 20')).toBeOnTheScreen();
   expect(screen.getByText('Sharp pain caps the light at yellow.')).toBeOnTheScreen();
@@ -132,11 +133,11 @@ test('pain reported after the check-in keeps its score', async () => {
 
 test('pain reported during a session returns to the session', async () => {
   await renderCheckedIn();
-  await pressButton('Start session');
+  await pressControl('Start session');
 
   await act(() => navigationRef.navigate('Pain'));
   await markPain('Knee', 'Dull');
-  await pressButton("Update today's plan");
+  await pressControl("Update today's plan");
 
   expect(getRouteName()).toBe('Session');
 });
@@ -146,7 +147,7 @@ test('a check-in without a routine shows its light on Today', async () => {
 
   await act(() => navigationRef.navigate('CheckIn'));
   await pressFaces([5, 5, 4, 4]);
-  await pressButton('No pain, done');
+  await pressControl('No pain, done');
 
   expect(screen.getByText('Green: push harder')).toBeOnTheScreen();
 });

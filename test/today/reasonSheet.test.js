@@ -10,12 +10,12 @@ import {
   buildItem,
   buildSession,
 } from '../support/builders';
-import { renderApp } from '../support/renderApp';
-import { getRouteName, pressButton } from './todayDriver';
+import { pressControl } from '../support/controls';
+import { getRouteName, renderApp } from '../support/renderApp';
 
 async function openReasonSheet({ sets = '60×10,9,8', checkIns = [buildCheckIn()] } = {}) {
   await renderApp({ data: buildData({ sessions: [buildSession({ sets })], checkIns }) });
-  await pressButton(/^Bench Press\./);
+  await pressControl(/^Bench Press\./);
 }
 
 test("shows last time's date and sets beside today's", async () => {
@@ -47,7 +47,7 @@ test('shows no score for a skipped check-in', async () => {
 test('closes when it opens the rules', async () => {
   await openReasonSheet();
 
-  await pressButton('How the rules work');
+  await pressControl('How the rules work');
 
   expect(getRouteName()).toBe('Rules');
   expect(screen.queryByText('The rule')).not.toBeOnTheScreen();

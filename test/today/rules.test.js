@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildData } from '../support/builders';
+import { pressControl } from '../support/controls';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from './todayDriver';
 
 async function openRules(settings, label = 'How the rules work') {
   await renderApp({ data: buildData({ settings }) });
-  await pressButton(label);
+  await pressControl(label);
 }
 
 test('shows the score range of each light', async () => {

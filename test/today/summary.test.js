@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/components/navigationRef';
 import { buildCheckIn, buildData, buildExercise, buildSession } from '../support/builders';
-import { renderApp } from '../support/renderApp';
-import { confirmSets, finishWithFeel, openSession, pressControl } from '../support/sessionScreen';
-import { getRouteName, pressButton, pressTab } from './todayDriver';
+import { pressControl } from '../support/controls';
+import { getRouteName, renderApp } from '../support/renderApp';
+import { confirmSets, finishWithFeel, openSession } from '../support/sessionScreen';
 
 /** Opens the summary of a session with `sets` today, after one with `lastSets` unless it is null. */
 async function openSummary({ lastSets = '60×10,9,8', rating = 4, exercise, ...fields } = {}) {
@@ -15,7 +15,7 @@ async function openSummary({ lastSets = '60×10,9,8', rating = 4, exercise, ...f
   ];
   const exercises = [buildExercise(exercise)];
   await renderApp({ data: buildData({ exercises, checkIns: [checkIn], sessions }) });
-  await pressButton('View summary');
+  await pressControl('View summary');
 }
 
 test('shows the time, sets, volume and light', async () => {
@@ -98,7 +98,7 @@ test('a first session shows the starting numbers', async () => {
 test('View history opens History and leaves the Today tab on Today', async () => {
   await openSummary();
 
-  await pressButton('View history');
+  await pressControl('View history');
   expect(getRouteName()).toBe('History');
 
   await act(() => navigationRef.navigate('TodayTab'));
@@ -108,8 +108,8 @@ test('View history opens History and leaves the Today tab on Today', async () =>
 test('the Today tab opens Today after a visit to another tab', async () => {
   await openSummary();
 
-  await pressTab('Settings');
-  await pressTab('Today');
+  await pressControl('Settings', 'tab');
+  await pressControl('Today', 'tab');
 
   expect(getRouteName()).toBe('Today');
 });

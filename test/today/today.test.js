@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../src/utils/time';
 import { buildCheckIn, buildData, buildDay, buildItem, buildSession } from '../support/builders';
-import { renderApp } from '../support/renderApp';
-import { confirmSets, openSession, pressControl } from '../support/sessionScreen';
-import { getRouteName, pressButton } from './todayDriver';
+import { pressControl } from '../support/controls';
+import { getRouteName, renderApp } from '../support/renderApp';
+import { confirmSets, openSession } from '../support/sessionScreen';
 
 const TODAY = '2027-01-11';
 const TWO_DAYS = [
@@ -27,7 +27,7 @@ describe('without a day to train', () => {
   test('a routine of empty days leads to the Routine tab', async () => {
     await renderToday({ routineDays: [buildDay({ items: [] })] });
 
-    await pressButton('Add exercises');
+    await pressControl('Add exercises');
 
     expect(getRouteName()).toBe('Routine');
   });
@@ -45,7 +45,7 @@ describe('before the session', () => {
     await renderToday();
     expect(screen.queryByRole('button', { name: 'Start session' })).not.toBeOnTheScreen();
 
-    await pressButton('Skip check-in');
+    await pressControl('Skip check-in');
 
     expect(screen.getByRole('button', { name: 'Start session' })).toBeOnTheScreen();
   });
@@ -53,8 +53,8 @@ describe('before the session', () => {
   test('Change day shows the chosen day', async () => {
     await renderToday({ routineDays: TWO_DAYS });
 
-    await pressButton('Change day');
-    await fireEvent.press(screen.getByRole('radio', { name: /^Upper B/ }));
+    await pressControl('Change day');
+    await pressControl(/^Upper B/, 'radio');
 
     expect(screen.getByRole('heading', { name: 'Upper B' })).toBeOnTheScreen();
   });
@@ -107,7 +107,7 @@ describe('during a session', () => {
   });
 
   test('Resume opens the session', async () => {
-    await pressButton('Resume session');
+    await pressControl('Resume session');
 
     expect(getRouteName()).toBe('Session');
   });
@@ -125,7 +125,7 @@ describe("after today's session", () => {
   });
 
   test('Train again offers to start the next day', async () => {
-    await pressButton('Train again today');
+    await pressControl('Train again today');
 
     expect(screen.getByRole('heading', { name: 'Upper B' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start session' })).toBeOnTheScreen();
@@ -144,28 +144,28 @@ describe('with an abandoned session of 70 kg after a finished one of 60 kg', () 
   });
 
   test('saving it with a feel plans from 70 kg', async () => {
-    await pressButton('Save as finished');
-    await fireEvent.press(screen.getByRole('radio', { name: 'Just right' }));
+    await pressControl('Save as finished');
+    await pressControl('Just right', 'radio');
 
     expect(screen.getByText('3 × 9 · 70 kg')).toBeOnTheScreen();
   });
 
   test('leaving it unfinished ends the offer and still plans from 60 kg', async () => {
-    await pressButton('Leave unfinished');
+    await pressControl('Leave unfinished');
 
     expect(screen.queryByText(OFFER_TITLE)).not.toBeOnTheScreen();
     expect(screen.getByText('3 × 10 · 60 kg')).toBeOnTheScreen();
   });
 
   test('cancelling its deletion keeps the offer', async () => {
-    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
-    await pressButton('Cancel');
+    await pressControl('Delete');
+    await pressControl('Cancel');
 
     expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
   });
 
   test('confirming its deletion ends the offer', async () => {
-    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressControl('Delete');
     await fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
 
     expect(screen.queryByText(OFFER_TITLE)).not.toBeOnTheScreen();

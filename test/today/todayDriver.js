@@ -2,13 +2,9 @@
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { navigationRef } from '../../src/components/navigationRef';
+import { pressControl } from '../support/controls';
 
 const RATING_TITLES = ['Sleep', 'Energy', 'Muscles', 'Mood'];
-
-export function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
 
 export function getFace(title, rating) {
   return screen.getByRole('radio', { name: new RegExp(`^${title} ${rating}:`) });
@@ -23,21 +19,13 @@ export async function pressFaces(ratings) {
 
 /** Goes from Today to the light, without pain. */
 export async function submitCheckIn(ratings) {
-  await pressButton('Check in');
+  await pressControl('Check in');
   await pressFaces(ratings);
-  await pressButton('No pain, done');
+  await pressControl('No pain, done');
 }
 
 /** On the pain step: marks the zone named `zoneName` with the kind named `kindName`. */
 export async function markPain(zoneName, kindName) {
-  await fireEvent.press(screen.getByRole('checkbox', { name: zoneName }));
-  await fireEvent.press(screen.getByRole('radio', { name: `${zoneName}: ${kindName}` }));
-}
-
-export function pressTab(name) {
-  return fireEvent.press(screen.getByRole('tab', { name }));
-}
-
-export function getRouteName() {
-  return navigationRef.getCurrentRoute().name;
+  await pressControl(zoneName, 'checkbox');
+  await pressControl(`${zoneName}: ${kindName}`, 'radio');
 }
