@@ -48,9 +48,12 @@ describe('Android', () => {
     );
   });
 
-  test.each(['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'])('keeps %s', (permission) => {
-    expect(listPermissions({ isRemoved: true })).not.toContain(permission);
-  });
+  test.each(['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'])(
+    'does not remove %s',
+    (permission) => {
+      expect(listPermissions({ isRemoved: true })).not.toContain(permission);
+    },
+  );
 
   test('removes INTERNET in the manifest of release builds', async () => {
     const platformProjectRoot = await mkdtemp(path.join(tmpdir(), 'setlight-android-'));

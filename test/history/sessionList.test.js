@@ -29,7 +29,7 @@ test('shows the jumps that a session took', async () => {
   expect(getButton(/^Upper A.*1 jump$/)).toBeOnTheScreen();
 });
 
-test('gives an import without a name or a duration neither', async () => {
+test('lists an import without a name or a duration by its set count', async () => {
   await openHistory({ sessions: [buildSession({ source: 'import', dayName: '', endedAt: null })] });
 
   expect(getButton('Session, Thu 7 Jan, Imported, 3 sets')).toBeOnTheScreen();

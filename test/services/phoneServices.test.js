@@ -20,9 +20,12 @@ test.each(Object.keys(phoneServices))('has every member of %s in its stand-in', 
   expect(standInMembers).toEqual(expect.arrayContaining(Object.keys(phoneServices[name])));
 });
 
-test('hands in AsyncStorage and the time picker', async () => {
+test('hands in AsyncStorage', async () => {
   await storage.setItem('settings', '{}');
 
   expect(await storage.getAllKeys()).toEqual(['settings']);
+});
+
+test('hands in a time picker', () => {
   expect(TimePicker).toEqual(expect.any(Function));
 });

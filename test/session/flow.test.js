@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { HOUR_MS } from '../../src/utils/time';
 import { buildData, buildExercise, buildSession, buildTwoExerciseData } from '../support/builders';
 import { pressControl, typeInField } from '../support/controls';
+import { getRouteName } from '../support/renderApp';
 import {
   confirmSets,
   finishWithFeel,
@@ -89,12 +91,13 @@ test('Finish without a set offers Discard, which returns to Today', async () => 
   expect(readStoredRecords(services, 'sessions')).toEqual([]);
 });
 
-test('a session abandoned in the background gives way to Today', async () => {
+test('a session abandoned in the background returns to Today', async () => {
   const { clock } = await openSession({ data });
   await confirmSets(1);
 
-  await act(() => clock.advance(13 * 3_600_000));
+  await act(() => clock.advance(13 * HOUR_MS));
 
+  expect(getRouteName()).toBe('Today');
   expect(screen.queryByRole('button', { name: 'Confirm set' })).toBeNull();
 });
 

@@ -33,10 +33,15 @@ test('the dark appearance overrides a light one', async () => {
   expect(systemUi.calls.at(-1).args).toEqual([DARK_THEME.colors.background]);
 });
 
-test('shows the version and the disclaimer', async () => {
+test('shows the version', async () => {
   await renderSettings({ services: { appInfo: { version: '2.3.4' } } });
 
   expect(screen.getByText('2.3.4')).toBeOnTheScreen();
+});
+
+test('shows the disclaimer', async () => {
+  await renderSettings();
+
   expect(screen.getByText(/does not replace a doctor or a coach/)).toBeOnTheScreen();
 });
 

@@ -96,7 +96,7 @@ describe('an unreadable month', () => {
     expect(screen.getByText(/will be missing from an export/)).toBeOnTheScreen();
   });
 
-  test('are named beside the export that comes before Delete all data', async () => {
+  test('is named beside the export that comes before Delete all data', async () => {
     await renderDamagedSettings(failMonth);
 
     await pressControl('Delete all data');

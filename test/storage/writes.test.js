@@ -1,5 +1,8 @@
 import { generateDemoHistory } from '../../dev/demoHistory';
+import { createStandInServices } from '../../dev/standIns/createStandInServices';
 import { findOversizedDocument } from '../../src/storage/documents';
+import { createAppStore } from '../../src/store/createAppStore';
+import { startApp } from '../../src/store/lifecycle';
 import { selectData } from '../../src/store/selectors';
 import { updateSettings } from '../../src/store/settingsActions';
 import { deleteAllData, retryStorage } from '../../src/store/storageActions';
@@ -21,8 +24,10 @@ test('a launch writes nothing', async () => {
 test('a change made before the load ends is not written', async () => {
   const storage = createFakeStorage();
   storage.stopAtCall(1);
+  const store = createAppStore(createStandInServices({ storage }));
+  startApp(store);
 
-  startStore({ storage });
+  updateSettings(store, { theme: 'dark' });
   await flushPromises();
 
   expect(storage.calls).toMatchObject([{ method: 'getAllKeys' }]);

@@ -34,7 +34,7 @@ async function setPermission(store, permission) {
   await flushPromises();
 }
 
-function countRequests(store) {
+function countPermissionRequests(store) {
   return store.services.notifier.calls.filter(({ method }) => method === 'requestPermission')
     .length;
 }
@@ -185,19 +185,19 @@ describe('permission', () => {
   test('is requested once, when a reminder is first turned on', async () => {
     const store = await startStore({ data: buildData() });
     await setPermission(store, 'undetermined');
-    expect(countRequests(store)).toBe(0);
+    expect(countPermissionRequests(store)).toBe(0);
 
     setReminderEnabled(store, 'checkInReminder', true);
 
     expect(await getSchedule(store)).toEqual(['checkIn Tue 12 07:30']);
-    expect(countRequests(store)).toBe(1);
+    expect(countPermissionRequests(store)).toBe(1);
   });
 
   test('is not requested by a launch', async () => {
     const store = await startWithReminders();
     await setPermission(store, 'undetermined');
 
-    expect(countRequests(await restartStore(store))).toBe(0);
+    expect(countPermissionRequests(await restartStore(store))).toBe(0);
   });
 
   test('is requested when a restore brings reminders to a new phone', async () => {

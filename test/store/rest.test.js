@@ -105,7 +105,7 @@ test('a rest that ended while the app was closed alerts once', async () => {
   expect(notifier.getDelivered()).toHaveLength(1);
 });
 
-test('permission is requested at the first rest, not at launch', async () => {
+test('the first rest requests the permission once and then schedules', async () => {
   const { notifier } = await startRest({ permission: 'undetermined' });
 
   const methods = notifier.calls.map(({ method }) => method);

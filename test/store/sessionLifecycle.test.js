@@ -76,7 +76,7 @@ test('finishing logs no unconfirmed row', async () => {
   expect(getLatestSession(store).exercises.flatMap(({ sets }) => sets)).toHaveLength(1);
 });
 
-test('a routine edit does not change the active session', async () => {
+test('a re-plan keeps the rows of the active session after its day is deleted', async () => {
   const store = await startTraining();
 
   store.setState({ routineDays: [] });

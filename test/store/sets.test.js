@@ -89,13 +89,20 @@ test('editing a confirmed set leaves the other sets and rows untouched', async (
   expect(getOpenRows(store)).toEqual(parseRows('60×8'));
 });
 
-test('a warm-up set comes first at half the weight and leaves the baseline alone', async () => {
+test('a warm-up set comes first at half the weight', async () => {
   const store = await startTraining();
 
   addWarmupSet(store, getCard(store).id);
 
   expect(getOpenRows(store)).toEqual(parseRows('30×10 60×10,9,8'));
+});
+
+test('a warm-up set leaves the baseline unchanged', async () => {
+  const store = await startTraining();
+  addWarmupSet(store, getCard(store).id);
+
   logSets(store, 4);
+
   expect(finishAndPlanBench(store).rows).toEqual(parseRows('60×10,9,8'));
 });
 

@@ -2,7 +2,7 @@
 
 import { saveCheckIn } from '../../src/store/checkInActions';
 import { selectActiveSession } from '../../src/store/selectors';
-import { startSession } from '../../src/store/sessionActions';
+import { finishSession, startSession } from '../../src/store/sessionActions';
 import { confirmSet, updateRow } from '../../src/store/setActions';
 import { getCurrentExercise, getPendingRows } from '../../src/training/session/progress';
 import { buildTwoExerciseData } from './builders';
@@ -53,4 +53,10 @@ export function logSet(store, changes) {
 
 export function logSets(store, count) {
   for (let index = 0; index < count; index += 1) logSet(store);
+}
+
+/** Finishes the active session and returns its stored exercises. */
+export function finishAndListExercises(store) {
+  finishSession(store, 'right');
+  return store.getState().sessions[0].exercises;
 }

@@ -1,8 +1,7 @@
 import { createHistory } from '../../src/training/history';
-import { getSessionVolume } from '../../src/training/records';
 import { getSessionHighlights } from '../../src/training/summary';
 import { indexById } from '../../src/utils/collections';
-import { buildData, buildExercise, buildSession, parseRows } from '../support/builders';
+import { buildData, buildSession, parseRows } from '../support/builders';
 
 const JUMP_OFFER = {
   jumpOffered: true,
@@ -79,18 +78,4 @@ test('reports on a red day that an earned jump still waits', () => {
   expect(getHighlights('60×12,12,12', { sets: '52.5×12,12', isReduced: true })).toMatchObject([
     { type: 'jumpWaiting', weight: 62.5 },
   ]);
-});
-
-test('leaves warm-up sets and assistance out of the volume', () => {
-  const sets = [
-    { weight: 20, reps: 10, kind: 'warmup' },
-    { weight: 60, reps: 10 },
-  ];
-  const session = buildSession({ exercises: [{ sets }, { exerciseId: 'dip', sets: '30×10' }] });
-  const exercisesById = indexById([
-    buildExercise(),
-    buildExercise({ id: 'dip', isAssisted: true }),
-  ]);
-
-  expect(getSessionVolume(session, exercisesById, 'kg')).toBe(600);
 });

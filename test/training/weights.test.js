@@ -1,4 +1,3 @@
-import { getPlatesPerSide } from '../../src/training/plates';
 import { convertToExerciseUnit, roundToIncrement, stepWeight } from '../../src/training/weights';
 
 test.each([
@@ -18,14 +17,4 @@ test('rounds without floating-point residue', () => {
 
 test('converts a small load to one increment instead of zero', () => {
   expect(convertToExerciseUnit({ weight: 1, unit: 'kg' }, { unit: 'lb', increment: 5 })).toBe(5);
-});
-
-test.each([
-  [62.5, 'kg', [20, 1.25]],
-  [20, 'kg', []],
-  [225, 'lb', [45, 45]],
-  [61, 'kg', null],
-  [15, 'kg', null],
-])('the plates per side for %d %s are %j', (weight, unit, expected) => {
-  expect(getPlatesPerSide(weight, unit).plates).toEqual(expected);
 });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { fromDayNumber, toDayNumber } from '../../src/utils/calendar';
 import { getTimeTicks, getValueTicks, TICK_STEPS } from '../../src/utils/ticks';
 
-const SEED = { seed: 1 };
+const RUN_OPTIONS = { seed: 1 };
 
 describe('getValueTicks', () => {
   test.each([
@@ -30,7 +30,7 @@ describe('getValueTicks', () => {
         expect(ticks.at(-1)).toBeGreaterThanOrEqual(Math.max(a, b));
         expect([2, 3, 4, 5, 6]).toContain(ticks.length);
       }),
-      SEED,
+      RUN_OPTIONS,
     );
   });
 });
@@ -57,7 +57,7 @@ describe('getTimeTicks', () => {
         expect(dayNumbers[0]).toBeGreaterThanOrEqual(firstDay);
         expect(dayNumbers.at(-1)).toBeLessThanOrEqual(firstDay + dayCount);
       }),
-      SEED,
+      RUN_OPTIONS,
     );
   });
 });

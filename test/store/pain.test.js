@@ -1,25 +1,10 @@
 import { reportPain, skipCheckIn } from '../../src/store/checkInActions';
-import { finishSession } from '../../src/store/sessionActions';
-import {
-  addExerciseForToday,
-  answerJump,
-  answerZoneQuestion,
-  resumeExercise,
-  showExercise,
-  skipExercise,
-  swapExercise,
-  trainLight,
-} from '../../src/store/sessionExerciseActions';
+import { answerJump, answerZoneQuestion, trainLight } from '../../src/store/sessionExerciseActions';
 import { confirmSet } from '../../src/store/setActions';
 import { selectCurrentCheckIn } from '../../src/store/todaySelectors';
+import { buildData, buildExercise, buildTwoExerciseData, parseRows } from '../support/builders';
 import {
-  buildData,
-  buildExercise,
-  buildSession,
-  buildTwoExerciseData,
-  parseRows,
-} from '../support/builders';
-import {
+  finishAndListExercises,
   getActiveSession,
   getCard,
   getOpenRows,
@@ -31,11 +16,6 @@ import {
 } from '../support/sessionDriver';
 
 const SHARP_SHOULDER = [{ zone: 'shoulder', kind: 'sharp' }];
-
-function finishAndListExercises(store) {
-  finishSession(store, 'right');
-  return store.getState().sessions[0].exercises;
-}
 
 describe('pain in mid-session', () => {
   test('links the session to a new check-in with the same ratings', async () => {
@@ -152,73 +132,4 @@ test('an unreviewed exercise is set aside once the lifter says that it loads the
   answerZoneQuestion(store, { exerciseId: 'bench', zone: 'shoulder', isLoaded: true });
 
   expect(getCard(store).status).toBe('setAside');
-});
-
-describe('a swap', () => {
-  test("takes the item's sets and range with the substitute's own history", async () => {
-    const data = buildTwoExerciseData();
-    const exercises = [{ exerciseId: 'dumbbell', routineItemId: null, sets: '24×9,9,8' }];
-    data.sessions.push(buildSession({ date: '2026-12-20', exercises }));
-    const store = await startTraining({ data });
-
-    swapExercise(store, getCard(store).id, 'dumbbell');
-
-    expect(getCard(store)).toMatchObject({ substitutedFromId: 'bench', item: { restSec: 60 } });
-    expect(getOpenRows(store)).toEqual(parseRows('24×9,9,8'));
-  });
-
-  test("does not pass the item's starting weight to the substitute", async () => {
-    const data = buildTwoExerciseData({ sessions: [] });
-    data.routineDays[0].items[0].startWeight = 100;
-    const store = await startTraining({ data });
-
-    swapExercise(store, getCard(store).id, 'dumbbell');
-
-    expect(getOpenRows(store)[0].weight).toBeNull();
-  });
-
-  test('leaves confirmed sets under the original, which is reduced', async () => {
-    const store = await startTraining();
-    logSet(store);
-
-    swapExercise(store, getCard(store).id, 'dumbbell');
-    logSet(store, { weight: 24 });
-
-    expect(finishAndListExercises(store)).toMatchObject([
-      { exerciseId: 'bench', isReduced: true, sets: parseRows('60×10') },
-      { exerciseId: 'dumbbell', isReduced: false, sets: parseRows('24×8') },
-      { exerciseId: 'row', status: 'skipped', sets: [] },
-    ]);
-  });
-
-  test('back to the original continues after its confirmed sets', async () => {
-    const store = await startTraining();
-    logSet(store);
-    swapExercise(store, getCard(store).id, 'dumbbell');
-
-    swapExercise(store, getCard(store).id, 'bench');
-
-    expect(getActiveSession(store).exercises).toHaveLength(2);
-    expect(getOpenRows(store)).toEqual(parseRows('60×9,8'));
-  });
-});
-
-test('a skipped exercise can be taken up again', async () => {
-  const store = await startTraining();
-  const benchId = getCard(store).id;
-  skipExercise(store, benchId);
-
-  showExercise(store, benchId);
-  resumeExercise(store, benchId);
-
-  expect(confirmSet(store, getRowAddress(store))).toBe(true);
-});
-
-test('an exercise added for today leaves the routine unchanged', async () => {
-  const store = await startTraining();
-
-  addExerciseForToday(store, 'dumbbell');
-
-  expect(getCard(store)).toMatchObject({ exerciseId: 'dumbbell', routineItemId: null });
-  expect(store.getState().routineDays[0].items).toHaveLength(2);
 });
