@@ -22,11 +22,9 @@ const UI_FILES = ['App.js', 'src/{screens,components,navigation}/**/*.js'];
 const toSourcePaths = (names) => names.map((name) => `./src/${name}`);
 
 function listScreenAreas() {
-  return readdirSync(path.join(__dirname, 'src'), { recursive: true })
-    .map((entry) => entry.split(path.sep))
-    .filter(([layer, , file]) => layer === 'screens' && file)
-    .map(([, area]) => area)
-    .filter((area, index, areas) => areas.indexOf(area) === index);
+  return readdirSync(path.join(__dirname, 'src/screens'), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
 }
 
 const IMPORT_ZONES = [

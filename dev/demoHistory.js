@@ -13,7 +13,7 @@ import { indexById } from '../src/utils/collections';
 import { createId } from '../src/utils/createId';
 import { MINUTE_MS, SECOND_MS, toIsoString, toLocalDate } from '../src/utils/time';
 import { createRandom } from './createRandom';
-import { createDemoRoutine } from './demoRoutine';
+import { createDemoRoutine, DEMO_DAY_COUNT } from './demoRoutine';
 
 const DEMO_WEEKDAYS = [1, 2, 4, 6];
 const LARGE_HISTORY_WEEKDAYS = [1, 2, 3, 4, 5, 6];
@@ -36,12 +36,12 @@ function listStartTimes({ now, count, weekdays, random }) {
 
 function simulateCheckIn({ startTime, random, isGoodDay }) {
   const mean = isGoodDay ? 4.5 : 2 + 2.8 * Math.sqrt(random());
-  const rate = () => Math.min(5, Math.max(1, Math.round(mean + random() - 0.7)));
+  const generateRating = () => Math.min(5, Math.max(1, Math.round(mean + random() - 0.7)));
   return createCheckIn({
     id: createId(),
     date: toLocalDate(startTime),
     createdAt: toIsoString(startTime - 5 * MINUTE_MS),
-    ratings: Object.fromEntries(RATING_NAMES.map((name) => [name, rate()])),
+    ratings: Object.fromEntries(RATING_NAMES.map((name) => [name, generateRating()])),
     pains: !isGoodDay && random() < 0.04 ? [{ zone: 'knee', kind: 'dull' }] : [],
     skipped: false,
   });
@@ -110,7 +110,8 @@ export function generateDemoHistory({ now, monthCount = 5, setCount, seed = 1, l
   const minCount = setCount ? setCount / MIN_SETS_PER_SESSION : monthCount * SESSIONS_PER_MONTH;
   const startTimes = listStartTimes({
     now,
-    count: Math.ceil(minCount / 4) * 4,
+    // Whole cycles of the routine, so that its first day is due.
+    count: Math.ceil(minCount / DEMO_DAY_COUNT) * DEMO_DAY_COUNT,
     weekdays: setCount ? LARGE_HISTORY_WEEKDAYS : DEMO_WEEKDAYS,
     random,
   });

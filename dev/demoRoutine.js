@@ -44,6 +44,8 @@ const DAYS = [
   },
 ];
 
+export const DEMO_DAY_COUNT = DAYS.length;
+
 const SWAP_ALTERNATIVE_KEYS = [
   'dumbbellBenchPress',
   'machineChestPress',

@@ -1,10 +1,7 @@
-import { DEFAULT_SETTINGS } from '../../src/constants/records';
 import { generateDemoHistory } from '../demoHistory';
 import { seedStorage } from '../seedStorage';
 import { readDevSettings, resetDevSettings, updateDevSettings } from './devSettings';
 import { indexedDbStorage } from './indexedDbStorage';
-
-const EMPTY_COLLECTIONS = { exercises: [], routineDays: [], checkIns: [], sessions: [] };
 
 /**
  * Creates the controls that the dev panel and the journeys reach as `window.setlightDev`.
@@ -15,9 +12,8 @@ export function createDevControls({ clock, notifier, locale }) {
 
   /** Replaces the stored records. Omitted collections are empty, and onboarding is complete. */
   async function seedData(data) {
-    const settings = { ...DEFAULT_SETTINGS, language, disclaimerAccepted: true, ...data.settings };
     await indexedDbStorage.clear();
-    await seedStorage(indexedDbStorage, { ...EMPTY_COLLECTIONS, ...data, settings });
+    await seedStorage(indexedDbStorage, { ...data, settings: { language, ...data.settings } });
   }
 
   /** Moving the clock by 0 reports the return from the system settings to the foreground. */
@@ -36,8 +32,6 @@ export function createDevControls({ clock, notifier, locale }) {
     /** `options` is `{ monthCount }` or `{ setCount }`, with an optional `seed`. */
     loadDemoHistory: (options) =>
       seedData(generateDemoHistory({ now: clock.now(), language, ...options })),
-    getStorageKeys: indexedDbStorage.getAllKeys,
-    readStorageKey: indexedDbStorage.getItem,
     writeStorageKey: indexedDbStorage.setItem,
     setWriteFailing: (isWriteFailing) => updateDevSettings({ isWriteFailing }),
     setFailingReadKeys: (failingReadKeys) => updateDevSettings({ failingReadKeys }),
@@ -54,8 +48,6 @@ export function createDevControls({ clock, notifier, locale }) {
       notifier.setExactAlarmPermission(permission);
       returnToForeground();
     },
-    setSchedulingFailing: notifier.setFailing,
-    getScheduledNotifications: notifier.getScheduled,
     getDeliveredNotifications: notifier.getDelivered,
     clearDeliveredNotifications: notifier.clearDelivered,
     pressNotification: notifier.press,

@@ -1,8 +1,7 @@
-/** Creates a file service. `sharedFiles` lists every shared file, `cachedFiles` the undeleted. */
+/** Creates a file service. `sharedFiles` lists every shared file. */
 export function createStandInFiles() {
   const queuedFiles = [];
   const sharedFiles = [];
-  const cachedFiles = [];
   let isFailing = false;
 
   function throwIfFailing(method) {
@@ -18,18 +17,15 @@ export function createStandInFiles() {
     async shareFile(file) {
       throwIfFailing('shareFile');
       sharedFiles.push(file);
-      cachedFiles.push(file);
     },
     async deletePickedFiles() {
       throwIfFailing('deletePickedFiles');
     },
     async deleteCachedFiles() {
       throwIfFailing('deleteCachedFiles');
-      cachedFiles.length = 0;
     },
 
     sharedFiles,
-    cachedFiles,
     /** Queues a file with `text` (as UTF-8) or `bytes`. `size` overrides the reported size. */
     queueFile({ name, text, bytes = new TextEncoder().encode(text), size = bytes.length }) {
       async function readBytes() {
