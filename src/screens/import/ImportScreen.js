@@ -6,8 +6,7 @@ import { ResultStep } from './ResultStep';
 import { StartStep } from './StartStep';
 import { useImportFlow } from './useImportFlow';
 
-/** `DayCard` is the component that edits a routine day. */
-export function ImportScreen({ DayCard }) {
+export function ImportScreen() {
   const { step, fileName, ...flow } = useImportFlow();
   const fileProps = { fileName, onChooseFile: flow.chooseFile };
 
@@ -27,5 +26,5 @@ export function ImportScreen({ DayCard }) {
       />
     );
   }
-  return <ResultStep {...step} DayCard={DayCard} onUndo={flow.undoReceipt} />;
+  return <ResultStep {...step} onUndo={flow.undoReceipt} />;
 }

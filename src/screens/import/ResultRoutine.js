@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
+import { DayCard } from '../../components/routineDay/DayCard';
 import { Section } from '../../components/Section';
 import { selectRoutineDays } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectTodayDay } from '../../store/todaySelectors';
 
 /** The routine that the lifter has after an import, with one day open at a time. */
-export function ResultRoutine({ isSuggested, DayCard, scrollRef }) {
+export function ResultRoutine({ isSuggested, scrollRef }) {
   const { t } = useTranslation();
   const days = useSelector(selectRoutineDays);
   const nextDay = useSelector(selectTodayDay);

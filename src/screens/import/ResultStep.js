@@ -17,7 +17,7 @@ import { ResultRoutine } from './ResultRoutine';
 import { ResultStatus } from './ResultStatus';
 import { StepScreen } from './StepScreen';
 
-export function ResultStep({ receipt, DayCard, onUndo }) {
+export function ResultStep({ receipt, onUndo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -70,11 +70,7 @@ export function ResultStep({ receipt, DayCard, onUndo }) {
             />
           </Card>
         )}
-        <ResultRoutine
-          isSuggested={receipt.suggestedDayIds.length > 0}
-          DayCard={DayCard}
-          scrollRef={scrollRef}
-        />
+        <ResultRoutine isSuggested={receipt.suggestedDayIds.length > 0} scrollRef={scrollRef} />
       </Animated.ScrollView>
     </StepScreen>
   );

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FormSheet, FormSheetBody } from '../../components/FormSheet';
 import { useUndoToast } from '../../components/useUndoToast';
 import { restoreSetsAndRest, updateAllItems } from '../../store/routineActions';
 import { selectRoutineDays } from '../../store/selectors';
 import { useAppStore, useSelector } from '../../store/StoreContext';
 import { isChangedBy, listItems } from '../../training/routineEdits';
-import { FormSheet, FormSheetBody } from './FormSheet';
 import { SetsAndRestFields } from './SetsAndRestFields';
 import { useSetsAndRestFields } from './useItemFields';
 

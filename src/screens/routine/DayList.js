@@ -6,12 +6,12 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { DayCard } from '../../components/routineDay/DayCard';
 import { useScrollProps } from '../../components/useScrollProps';
 import { selectLibraryExercises } from '../../store/librarySelectors';
 import { selectActiveSession } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectTodayDay } from '../../store/todaySelectors';
-import { DayCard } from './DayCard';
 
 /** `expansion` is the result of `useDayExpansion`. */
 export function DayList({ days, expansion, onAddDay }) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { useItemCommands } from '../../components/routineDay/useItemCommands';
 import { Screen } from '../../components/Screen';
 import { useFormScrollRef } from '../../components/useFormScrollRef';
 import { useGoBackWhen } from '../../components/useGoBackWhen';
@@ -14,7 +15,6 @@ import { selectExercisesById, selectRoutineDays } from '../../store/selectors';
 import { useAppStore, useSelector } from '../../store/StoreContext';
 import { ExerciseLink } from './ExerciseLink';
 import { ItemFields } from './ItemFields';
-import { useItemCommands } from './useItemCommands';
 import { useItemFields } from './useItemFields';
 
 export function ItemEditorScreen({ route }) {

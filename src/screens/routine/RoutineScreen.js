@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { DeferredContent } from '../../components/DeferredContent';
+import { DayNameSheet } from '../../components/routineDay/DayNameSheet';
 import { Screen } from '../../components/Screen';
 import { TitleHeader } from '../../components/TitleHeader';
 import { addDay } from '../../store/routineActions';
@@ -11,7 +12,6 @@ import { useAppStore, useSelector } from '../../store/StoreContext';
 import { listItems } from '../../training/routineEdits';
 import { BulkEditSheet } from './BulkEditSheet';
 import { DayList } from './DayList';
-import { DayNameSheet } from './DayNameSheet';
 import { EmptyRoutine } from './EmptyRoutine';
 import { useDayExpansion } from './useDayExpansion';
 

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { useExercise } from '../../components/useExercise';
 import { REPS_IN_RESERVE } from '../../constants/rules';
 import { useFormat } from '../../i18n/useFormat';
 import { useStyles } from '../../theme/ThemeContext';
-import { useExercise } from './useExercise';
 
 export function CardHeader({ sessionExercise, exercise, onOpenMenu }) {
   const { t } = useTranslation();

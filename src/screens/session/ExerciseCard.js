@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldRow } from '../../components/FieldRow';
 import { ReasonSheet } from '../../components/ReasonSheet';
+import { useExercise } from '../../components/useExercise';
 import { selectHistory } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectReadiness } from '../../store/todaySelectors';
@@ -22,7 +23,6 @@ import { SetAsideNotice } from './SetAsideNotice';
 import { SetList } from './SetList';
 import { SkippedNotice } from './SkippedNotice';
 import { SwapSheet } from './SwapSheet';
-import { useExercise } from './useExercise';
 import { ZoneQuestion } from './ZoneQuestion';
 
 export function ExerciseCard({ session, sessionExercise, editorProps }) {

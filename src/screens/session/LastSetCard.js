@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { useExercise } from '../../components/useExercise';
 import { useFormat } from '../../i18n/useFormat';
 import { undoSet } from '../../store/setActions';
 import { useAppStore } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
 import { getLastSet } from '../../training/session/progress';
-import { useExercise } from './useExercise';
 
 /** While resting after the card has advanced, shows the set just logged so it can be undone. */
 export function LastSetCard({ session, current }) {

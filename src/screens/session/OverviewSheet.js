@@ -5,6 +5,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { DividedList } from '../../components/DividedList';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
+import { useExercise } from '../../components/useExercise';
 import { useFormat } from '../../i18n/useFormat';
 import { showExercise } from '../../store/sessionExerciseActions';
 import { useAppStore } from '../../store/StoreContext';
@@ -15,7 +16,6 @@ import {
   isJumpPending,
 } from '../../training/session/progress';
 import { closeBefore } from './closeBefore';
-import { useExercise } from './useExercise';
 
 const BADGES = {
   skipped: { tone: 'neutral' },

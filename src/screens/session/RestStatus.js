@@ -5,10 +5,10 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useFormat } from '../../i18n/useFormat';
 import { useStyles } from '../../theme/ThemeContext';
 import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
-import { useCompactLayout } from './useCompactLayout';
 
 export function RestStatus({ remainingSeconds, progress, isOver, onPress }) {
   const { t } = useTranslation();

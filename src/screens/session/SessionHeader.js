@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { LightPill } from '../../components/LightPill';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useNow } from '../../components/useNow';
 import { useFormat } from '../../i18n/useFormat';
 import { selectExercisesById } from '../../store/selectors';
@@ -14,7 +15,6 @@ import { selectReadiness } from '../../store/todaySelectors';
 import { useStyles } from '../../theme/ThemeContext';
 import { getCurrentExercise } from '../../training/session/progress';
 import { SECOND_MS } from '../../utils/time';
-import { useCompactLayout } from './useCompactLayout';
 
 export function SessionHeader({ session, onOpenOverview, onFinish }) {
   const { t } = useTranslation();

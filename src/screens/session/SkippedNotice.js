@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { useExercise } from '../../components/useExercise';
 import { resumeExercise } from '../../store/sessionExerciseActions';
 import { useAppStore } from '../../store/StoreContext';
 import { findSubstitute } from '../../training/session/progress';
-import { useExercise } from './useExercise';
 
 export function SkippedNotice({ session, sessionExercise }) {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { useExercise } from '../../components/useExercise';
 import { describeJumpOffer } from '../../i18n/describeReason';
 import { useFormat } from '../../i18n/useFormat';
 import { showExercise } from '../../store/sessionExerciseActions';
 import { useAppStore } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
 import { getNextExercise, getPendingRows, isJumpPending } from '../../training/session/progress';
-import { useExercise } from './useExercise';
 
 function describeNumbers(sessionExercise, exercise, { t, format }) {
   if (sessionExercise.status === 'setAside') return t('session.overview.setAside');

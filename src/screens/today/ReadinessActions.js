@@ -6,9 +6,9 @@ import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { PAIN_APPEARANCE } from '../../components/painAppearance';
 import { Pill } from '../../components/Pill';
 import { useStyles } from '../../theme/ThemeContext';
-import { PAIN_APPEARANCE } from './painAppearance';
 
 /** The foot of the readiness card: the reported pains, which open the pain step, and Redo. */
 export function ReadinessActions({ checkIn }) {

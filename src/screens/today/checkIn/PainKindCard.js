@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { PAIN_APPEARANCE } from '../../../components/painAppearance';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { PAIN_KINDS } from '../../../constants/records';
 import { useStyles } from '../../../theme/ThemeContext';
-import { PAIN_APPEARANCE } from '../painAppearance';
 
 /** Chooses the kind of `pain`, and says what that kind does to the plan. */
 export function PainKindCard({ pain, onChangeKind }) {

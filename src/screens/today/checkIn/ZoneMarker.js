@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppPressable } from '../../../components/AppPressable';
+import { PAIN_APPEARANCE } from '../../../components/painAppearance';
 import { useStyles, useTheme } from '../../../theme/ThemeContext';
-import { PAIN_APPEARANCE } from '../painAppearance';
 
 /** A target centred on `x`, `y` of a BodyFigure. `kind` is undefined for a zone without pain. */
 export function ZoneMarker({ zone, kind, x, y, onPress }) {

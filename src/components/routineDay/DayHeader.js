@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppPressable } from '../../components/AppPressable';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Pill } from '../../components/Pill';
 import { selectExercisesById } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
+import { AppPressable } from '../AppPressable';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Pill } from '../Pill';
 
 const LISTED_NAME_COUNT = 2;
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUndoToast } from '../../components/useUndoToast';
 import { deleteItem, moveItem, restoreItem } from '../../store/routineActions';
 import { useAppStore } from '../../store/StoreContext';
+import { useUndoToast } from '../useUndoToast';
 
 /** Returns the `moveUp`, `moveDown` and `remove` commands of an item, for its row and its editor. */
 export function useItemCommands({ dayId, item, itemCount, exerciseName }) {

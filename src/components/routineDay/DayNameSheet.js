@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/ChipGroup';
-import { TextField } from '../../components/TextField';
 import { LIMITS } from '../../constants/limits';
 import { selectRoutineDays } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { findByName, validateName } from '../../training/validateName';
-import { FormSheet, FormSheetBody } from './FormSheet';
+import { Button } from '../Button';
+import { ChipGroup } from '../ChipGroup';
+import { FormSheet, FormSheetBody } from '../FormSheet';
+import { TextField } from '../TextField';
 
 const SUGGESTED_NAME_KEYS = ['push', 'pull', 'legs', 'upper', 'lower', 'fullBody'];
 

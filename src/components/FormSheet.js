@@ -1,10 +1,10 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { useConfirmDiscard } from '../../components/useConfirmDiscard';
-import { useScrollProps } from '../../components/useScrollProps';
-import { useStyles } from '../../theme/ThemeContext';
+import { useStyles } from '../theme/ThemeContext';
+import { BottomSheet } from './BottomSheet';
+import { useConfirmDiscard } from './useConfirmDiscard';
+import { useScrollProps } from './useScrollProps';
 
 const DirtyChangeContext = createContext(null);
 

@@ -2,13 +2,13 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { ListRow } from '../../components/ListRow';
 import { moveDay } from '../../store/routineActions';
 import { selectRoutineDays } from '../../store/selectors';
 import { useAppStore, useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+import { ListRow } from '../ListRow';
 import { SortableList } from './SortableList';
 import { SortableRow } from './SortableRow';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
-import { Divider } from '../../components/Divider';
-import { Icon } from '../../components/Icon';
 import { useStyles } from '../../theme/ThemeContext';
+import { Divider } from '../Divider';
+import { Icon } from '../Icon';
 
 const HANDLE_SIZE = 52;
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../components/ListRow';
 import { useFormat } from '../../i18n/useFormat';
 import { selectExercisesById } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
+import { ListRow } from '../ListRow';
 import { SortableRow } from './SortableRow';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useItemCommands } from './useItemCommands';

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
-import { useUndoToast } from '../../components/useUndoToast';
 import {
   deleteDay,
   duplicateDay,
@@ -13,6 +10,9 @@ import {
 } from '../../store/routineActions';
 import { selectRoutineDays } from '../../store/selectors';
 import { useAppStore, useSelector } from '../../store/StoreContext';
+import { ActionSheet } from '../ActionSheet';
+import { IconButton } from '../IconButton';
+import { useUndoToast } from '../useUndoToast';
 import { DayNameSheet } from './DayNameSheet';
 import { DayOrderSheet } from './DayOrderSheet';
 

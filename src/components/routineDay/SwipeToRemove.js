@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
 import { useStyles } from '../../theme/ThemeContext';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 
 const ACTION_WIDTH = 120;
 

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { useStyles } from '../../theme/ThemeContext';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
 import { DayHeader } from './DayHeader';
 import { DayMenu } from './DayMenu';
 import { ItemList } from './ItemList';

@@ -1,3 +1,0 @@
-import { SessionScreen } from '../../screens/session/SessionScreen';
-
-export const sessionRoutes = { Session: SessionScreen };
