@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useStyles } from '../theme/ThemeContext';
+import { joinLabels } from '../utils/text';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,7 +18,7 @@ export function ListRow({
   leading,
   trailing,
   onPress,
-  label = [title, subtitle, value].filter(Boolean).join(', '),
+  label = joinLabels([title, subtitle, value]),
   isDestructive = false,
   hasChevron = Boolean(onPress) && !isDestructive,
   style,

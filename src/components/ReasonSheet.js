@@ -17,11 +17,7 @@ import { Section } from './Section';
  * The numbers behind a reason line. `reason` and `rows` default to those of `plan`, the result of
  * `planExercise`. `checkIn` is null before the check-in.
  */
-export function ReasonSheet({ isVisible = true, ...props }) {
-  return isVisible ? <OpenReasonSheet {...props} /> : null;
-}
-
-function OpenReasonSheet({
+export function ReasonSheet({
   exercise,
   item,
   plan,

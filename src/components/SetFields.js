@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { getLoadKind } from '../utils/loadKind';
 import { FieldRow } from './FieldRow';
 import { Stepper } from './Stepper';
-
-function getLoadKind(exercise) {
-  if (exercise.isAssisted) return 'assistance';
-  return exercise.equipment === 'bodyweight' ? 'added' : 'external';
-}
 
 /** The weight and reps steppers of one set. `fields` comes from `useSetFields`. */
 export function SetFields({ fields }) {

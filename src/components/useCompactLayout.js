@@ -1,13 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 
-const NARROW_MAX_WIDTH = 359;
-const SHORT_MAX_HEIGHT = 699;
+const REGULAR_MIN_WIDTH = 360;
+const REGULAR_MIN_HEIGHT = 700;
 
-/** Tells whether the window is narrow for the current text size, and whether it is short. */
+/** `isNarrowForText` also holds on a regular window when the system's text size is large. */
 export function useCompactLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   return {
-    isNarrow: width / fontScale <= NARROW_MAX_WIDTH,
-    isShort: height <= SHORT_MAX_HEIGHT,
+    isNarrow: width < REGULAR_MIN_WIDTH,
+    isNarrowForText: width / fontScale < REGULAR_MIN_WIDTH,
+    isShort: height < REGULAR_MIN_HEIGHT,
   };
 }

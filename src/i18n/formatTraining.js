@@ -1,4 +1,4 @@
-import { isBodyweightBased } from '../utils/isBodyweightBased';
+import { getTopWeight, isBodyweightBased } from '../utils/loadKind';
 
 const SEPARATOR = ' · ';
 
@@ -75,9 +75,9 @@ export function createTrainingFormats(t, formatNumber) {
       repMin: Math.min(...repCounts),
       repMax: Math.max(...repCounts),
     });
-    const weights = rows.map((row) => row.weight).filter((weight) => weight !== null);
-    if (weights.length === 0) return volumeText;
-    const weight = exercise.isAssisted ? Math.min(...weights) : Math.max(...weights);
+    const loadedRows = rows.filter((row) => row.weight !== null);
+    if (loadedRows.length === 0) return volumeText;
+    const weight = getTopWeight(loadedRows, exercise);
     return hasLoad(weight, exercise)
       ? `${volumeText}${SEPARATOR}${formatLoad(weight, exercise)}`
       : volumeText;

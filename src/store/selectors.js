@@ -65,4 +65,6 @@ export const selectActiveSession = createSelector(
   (sessions) => sessions.find((session) => session.state === 'active') ?? null,
 );
 
+export const selectHasActiveSession = (state) => selectActiveSession(state) !== null;
+
 export const selectDueDay = createSelector([selectRoutineDays, selectFinishedSessions], getDueDay);

@@ -1,10 +1,11 @@
 import { getNameKey } from '../utils/text';
+import { isFinished } from './history';
 
 function findLastTrainedIndex(routineDays, sessions) {
   const indexById = new Map(routineDays.map((day, index) => [day.id, index]));
   const indexByName = new Map(routineDays.map((day, index) => [getNameKey(day.name), index]));
   for (const session of sessions) {
-    if (session.state !== 'finished') continue;
+    if (!isFinished(session)) continue;
     const index =
       session.routineDayId === null
         ? indexByName.get(getNameKey(session.dayName))

@@ -4,7 +4,7 @@
 // Code that runs for every session uses indexed loops, because callbacks are slow without a JIT.
 
 import { subtractMonths, toDayNumber } from '../utils/calendar';
-import { isBodyweightBased } from '../utils/isBodyweightBased';
+import { isBodyweightBased } from '../utils/loadKind';
 import { getExerciseSessions } from './history';
 import { hasTakenJump } from './jump';
 import { planFromHistory } from './planFromHistory';

@@ -25,12 +25,6 @@ export function getJumpRows(rows, item, exercise) {
   return isUnchanged || exceedsLimit ? null : jumpRows;
 }
 
-/** Returns the hardest weight among `rows`. */
-export function getTopWeight(rows, exercise) {
-  const weights = rows.map((row) => row.weight);
-  return exercise.isAssisted ? Math.min(...weights) : Math.max(...weights);
-}
-
 /** True when a jump was offered and a logged set went past the old weight in its direction. */
 export function hasTakenJump(sessionExercise) {
   if (!sessionExercise.jumpOffered) return false;

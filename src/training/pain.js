@@ -1,6 +1,6 @@
 import { ZONES } from '../constants/exercise';
 import { RECURRING_PAIN_DAY_COUNT, RECURRING_PAIN_WINDOW_DAYS } from '../constants/rules';
-import { DAY_MS } from '../utils/time';
+import { fromDayNumber, toDayNumber } from '../utils/calendar';
 
 function getZonesOfKind(pains, kind) {
   return pains.filter((pain) => pain.kind === kind).map((pain) => pain.zone);
@@ -20,8 +20,7 @@ export function getUnreviewedZones(exercise, pains) {
 
 /** Returns the zones reported on `date` that keep returning within the window ending on it. */
 export function getRecurringPainZones(checkIns, date) {
-  const windowStart = new Date(Date.parse(date) - (RECURRING_PAIN_WINDOW_DAYS - 1) * DAY_MS);
-  const firstDate = windowStart.toISOString().slice(0, 10);
+  const firstDate = fromDayNumber(toDayNumber(date) - RECURRING_PAIN_WINDOW_DAYS + 1);
   const recentCheckIns = checkIns.filter(
     (checkIn) => checkIn.date >= firstDate && checkIn.date <= date,
   );

@@ -1,4 +1,5 @@
 import { GREEN_EXTRA_REPS } from '../constants/rules';
+import { getLoadKind } from '../utils/loadKind';
 import { getBaseline } from './baseline';
 import { getJumpRows, getRepsToJump } from './jump';
 import { getPainfulZones } from './pain';
@@ -6,8 +7,7 @@ import { getReason } from './reasons';
 import { getRedRows, getTrainLightRows } from './reducedRows';
 
 function getFirstRows(item, exercise) {
-  const isUnloaded = exercise.equipment === 'bodyweight' && !exercise.isAssisted;
-  const weight = item.startWeight ?? (isUnloaded ? 0 : null);
+  const weight = item.startWeight ?? (getLoadKind(exercise) === 'added' ? 0 : null);
   return Array.from({ length: item.sets }, () => ({ weight, reps: item.repMin }));
 }
 

@@ -1,5 +1,5 @@
+import { getTopWeight } from '../utils/loadKind';
 import { getCountedRows } from './baseline';
-import { getTopWeight } from './jump';
 
 /** Names what a red day changed, so that the reason line claims nothing else. */
 function getRedChange({ rows, usualRows, exercise }) {

@@ -35,3 +35,7 @@ export function getSessionVolume(session, exercisesById, unit) {
     .filter((set) => set.kind !== 'warmup')
     .reduce((sum, set) => sum + convertWeight(set.weight, set.unit, unit) * set.reps, 0);
 }
+
+export function getSessionRepCount(session) {
+  return session.exercises.flatMap(({ sets }) => sets).reduce((sum, set) => sum + set.reps, 0);
+}

@@ -4,7 +4,7 @@ import {
   RED_WEIGHT_REDUCTION_PERCENT,
   TRAIN_LIGHT_PERCENT,
 } from '../constants/rules';
-import { isBodyweightBased } from '../utils/isBodyweightBased';
+import { isBodyweightBased } from '../utils/loadKind';
 import { roundDownToIncrement, roundToIncrement, stepWeight } from './weights';
 
 function lowerWeight(weight, exercise, percent, round) {

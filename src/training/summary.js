@@ -1,6 +1,7 @@
+import { getTopWeight } from '../utils/loadKind';
 import { canBeBaseline, getCountedRows, isCountable } from './baseline';
 import { getExerciseSessions } from './history';
-import { getTopWeight, hasTakenJump } from './jump';
+import { hasTakenJump } from './jump';
 import { planFromHistory } from './planFromHistory';
 import { PREVIEW_CHECK_IN } from './readiness';
 import { compareLoads, compareSets, getTopSet } from './records';

@@ -12,3 +12,13 @@ export function getSearchKey(text) {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Joins the parts of a line of details, without the falsy ones. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Joins the parts of an accessibility label. */
+export function joinLabels(labels) {
+  return labels.filter(Boolean).join(', ');
+}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { selectExercisesById } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
+import { joinLabels } from '../../utils/text';
 import { AppPressable } from '../AppPressable';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -29,7 +30,7 @@ export function DayHeader({ day, isNext, isExpanded, onPress }) {
 
   return (
     <AppPressable
-      label={[day.name, isNext && upNextText, summary].filter(Boolean).join(', ')}
+      label={joinLabels([day.name, isNext && upNextText, summary])}
       aria-expanded={isExpanded}
       style={styles.header}
       onPress={onPress}

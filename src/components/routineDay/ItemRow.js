@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
-import { selectExercisesById } from '../../store/selectors';
-import { useSelector } from '../../store/StoreContext';
 import { ListRow } from '../ListRow';
+import { useExercise } from '../useExercise';
 import { SortableRow } from './SortableRow';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useItemCommands } from './useItemCommands';
 
 export function ItemRow({ dayId, item, itemCount }) {
-  const exercise = useSelector(selectExercisesById).get(item.exerciseId);
+  const exercise = useExercise(item.exerciseId);
   // The sortable list drops a row one render after its exercise is deleted or merged.
   if (!exercise) return null;
   return <ItemRowContent dayId={dayId} item={item} itemCount={itemCount} exercise={exercise} />;

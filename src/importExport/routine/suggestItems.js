@@ -1,7 +1,7 @@
 import { clampToLimit, LIMITS } from '../../constants/limits';
 import { convertWeight } from '../../training/weights';
 import { groupBy } from '../../utils/collections';
-import { isBodyweightBased } from '../../utils/isBodyweightBased';
+import { isBodyweightBased } from '../../utils/loadKind';
 import { sumBy } from '../collections';
 
 const RECENT_SESSION_COUNT = 5;

@@ -7,12 +7,3 @@ export function describeLight(session, light, t) {
   if (session.source === 'import') return t('history.session.imported');
   return t(`common.light.${light ?? 'none'}`);
 }
-
-export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
-}
-
-/** Joins the parts of an accessibility label. */
-export function joinLabels(labels) {
-  return labels.filter(Boolean).join(', ');
-}

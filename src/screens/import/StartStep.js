@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,10 +8,9 @@ import { IconBadge } from '../../components/IconBadge';
 import { Illustration } from '../../components/Illustration';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useStyles } from '../../theme/ThemeContext';
 import { StepScreen } from './StepScreen';
-
-const DRAWING_MIN_WINDOW_WIDTH = 360;
 
 const SOURCE_ICONS = {
   strong: 'barbell',
@@ -25,7 +24,7 @@ const SOURCE_ICONS = {
 export function StartStep({ onChooseFile }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const hasRoomForDrawing = useWindowDimensions().width >= DRAWING_MIN_WINDOW_WIDTH;
+  const { isNarrow } = useCompactLayout();
 
   return (
     <StepScreen
@@ -38,7 +37,7 @@ export function StartStep({ onChooseFile }) {
             {t('import.start.message')}
           </AppText>
         </View>
-        {hasRoomForDrawing && <Illustration name="import" width={128} />}
+        {!isNarrow && <Illustration name="import" width={128} />}
       </View>
       <Section title={t('import.start.sources')}>
         <Card isList>

@@ -7,14 +7,14 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
+import { useExercise } from '../../components/useExercise';
 import { useFormScrollRef } from '../../components/useFormScrollRef';
 import { useGoBackWhen } from '../../components/useGoBackWhen';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
 import { LIMITS } from '../../constants/limits';
 import { addExercise, restoreExercise, updateExercise } from '../../store/exerciseActions';
 import { pickExercises } from '../../store/pickerActions';
-import { selectExercisesById } from '../../store/selectors';
-import { useAppStore, useSelector } from '../../store/StoreContext';
+import { useAppStore } from '../../store/StoreContext';
 import { BodyFields } from './BodyFields';
 import { ExerciseCommands } from './ExerciseCommands';
 import { LoadingFields } from './LoadingFields';
@@ -27,7 +27,7 @@ import { useExerciseForm } from './useExerciseForm';
  */
 export function ExerciseEditorScreen({ route }) {
   const { exerciseId, draft, picker } = route.params ?? {};
-  const exercise = useSelector(selectExercisesById).get(exerciseId);
+  const exercise = useExercise(exerciseId);
   const isMissing = Boolean(exerciseId) && !exercise;
   useGoBackWhen(isMissing);
   if (isMissing) return <Screen />;

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useKeyboardVisibility } from '../../components/useKeyboardVisibility';
-
-const ILLUSTRATION_MIN_WINDOW_HEIGHT = 700;
 
 /** The empty result of a search. `children` is the action that adds what is missing. */
 export function NoMatches({ filters, children }) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardVisibility();
-  const { height } = useWindowDimensions();
+  const { isShort } = useCompactLayout();
   const actions = (
     <>
       {children}
@@ -27,7 +25,7 @@ export function NoMatches({ filters, children }) {
   );
 
   // The illustration would push the actions behind the keyboard, or off a short screen.
-  if (isKeyboardVisible || height < ILLUSTRATION_MIN_WINDOW_HEIGHT) {
+  if (isKeyboardVisible || isShort) {
     return <Section title={t('library.noMatches')}>{actions}</Section>;
   }
   return (

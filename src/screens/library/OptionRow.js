@@ -8,6 +8,7 @@ import { EquipmentBadge } from '../../components/EquipmentBadge';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { useStyles } from '../../theme/ThemeContext';
+import { joinLabels } from '../../utils/text';
 import { describeOption } from './describeOption';
 
 /**
@@ -31,7 +32,7 @@ export const OptionRow = memo(function OptionRow({
     <AppPressable
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isCheckbox ? selectionNumber > 0 : undefined}
-      label={[option.name, description, tag].filter(Boolean).join(', ')}
+      label={joinLabels([option.name, description, tag])}
       isDisabled={isDisabled}
       style={styles.row}
       onPress={() => onPress(option)}

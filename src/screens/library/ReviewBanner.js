@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { selectLibraryExercises } from '../../store/librarySelectors';
+import { selectExercisesToReview } from '../../store/importSelectors';
 import { useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
 
@@ -10,9 +10,7 @@ export function ReviewBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const count = useSelector(selectLibraryExercises).filter(
-    (exercise) => exercise.needsReview,
-  ).length;
+  const count = useSelector(selectExercisesToReview).length;
   if (count === 0) return null;
   return (
     <Banner

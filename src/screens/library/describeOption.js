@@ -1,6 +1,9 @@
+import { joinDetails } from '../../utils/text';
+
 /** "Chest · Barbell" */
 export function describeOption(t, { primaryMuscle, equipment }) {
-  return [primaryMuscle && t(`common.muscle.${primaryMuscle}`), t(`common.equipment.${equipment}`)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([
+    primaryMuscle && t(`common.muscle.${primaryMuscle}`),
+    t(`common.equipment.${equipment}`),
+  ]);
 }

@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { DayCard } from '../../components/routineDay/DayCard';
 import { useScrollProps } from '../../components/useScrollProps';
 import { selectLibraryExercises } from '../../store/librarySelectors';
-import { selectActiveSession } from '../../store/selectors';
+import { selectHasActiveSession } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectTodayDay } from '../../store/todaySelectors';
 
@@ -20,7 +20,7 @@ export function DayList({ days, expansion, onAddDay }) {
   const scrollProps = useScrollProps();
   const scrollRef = useAnimatedRef();
   const nextDay = useSelector(selectTodayDay);
-  const isTraining = useSelector((state) => selectActiveSession(state) !== null);
+  const isTraining = useSelector(selectHasActiveSession);
   const exerciseCount = useSelector(selectLibraryExercises).length;
 
   return (

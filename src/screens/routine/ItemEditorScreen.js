@@ -7,11 +7,12 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useItemCommands } from '../../components/routineDay/useItemCommands';
 import { Screen } from '../../components/Screen';
+import { useExercise } from '../../components/useExercise';
 import { useFormScrollRef } from '../../components/useFormScrollRef';
 import { useGoBackWhen } from '../../components/useGoBackWhen';
 import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard';
 import { updateItem } from '../../store/routineActions';
-import { selectExercisesById, selectRoutineDays } from '../../store/selectors';
+import { selectRoutineDays } from '../../store/selectors';
 import { useAppStore, useSelector } from '../../store/StoreContext';
 import { ExerciseLink } from './ExerciseLink';
 import { ItemFields } from './ItemFields';
@@ -21,7 +22,7 @@ export function ItemEditorScreen({ route }) {
   const { dayId, itemId } = route.params;
   const day = useSelector(selectRoutineDays).find(({ id }) => id === dayId);
   const item = day?.items.find(({ id }) => id === itemId);
-  const exercise = useSelector(selectExercisesById).get(item?.exerciseId);
+  const exercise = useExercise(item?.exerciseId);
   useGoBackWhen(!item);
   return item ? <ItemEditor day={day} item={item} exercise={exercise} /> : <Screen />;
 }

@@ -7,12 +7,8 @@ import { Stepper } from '../../components/Stepper';
 import { selectSessionsByExerciseId } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
+import { getLoadKind } from '../../utils/loadKind';
 import { SetsAndRestFields } from './SetsAndRestFields';
-
-function getStartWeightLabelKey({ isAssisted, equipment }) {
-  if (isAssisted) return 'routine.item.startAssistance';
-  return equipment === 'bodyweight' ? 'routine.item.startAddedWeight' : 'routine.item.startWeight';
-}
 
 /** `form` is the result of `useItemFields`. */
 export function ItemFields({ form: { fields, isRangeInverted }, exercise, startWeightRef }) {
@@ -46,7 +42,7 @@ export function ItemFields({ form: { fields, isRangeInverted }, exercise, startW
       </Field>
       <Stepper
         ref={startWeightRef}
-        label={t(getStartWeightLabelKey(exercise))}
+        label={t(`routine.item.startWeight.${getLoadKind(exercise)}`)}
         caption={exercise.unit}
         placeholder="–"
         hint={hasHistory ? t('routine.item.startHintWithHistory') : t('routine.item.startHint')}

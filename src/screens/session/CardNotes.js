@@ -8,11 +8,11 @@ import { describeReason, describeZones } from '../../i18n/describeReason';
 import { useFormat } from '../../i18n/useFormat';
 import { useStyles } from '../../theme/ThemeContext';
 
-const REASON_LOOKS = {
+const REASON_APPEARANCE = {
   jumpAccepted: { icon: 'arrow-up-circle', color: 'green' },
   trainLight: { icon: 'bandage', color: 'yellow' },
 };
-const DEFAULT_REASON_LOOK = { icon: 'information-circle-outline', color: 'actionText' };
+const DEFAULT_REASON_APPEARANCE = { icon: 'information-circle-outline', color: 'actionText' };
 
 /** The lines under a card's title: the reason, the caution for dull pain and the lasting note. */
 export function CardNotes({
@@ -32,7 +32,7 @@ export function CardNotes({
     <>
       {isReasonVisible && (
         <NoteLine
-          {...(REASON_LOOKS[reason.code] ?? DEFAULT_REASON_LOOK)}
+          {...(REASON_APPEARANCE[reason.code] ?? DEFAULT_REASON_APPEARANCE)}
           text={reasonText}
           label={t('session.explainReason', { reason: reasonText })}
           onPress={onOpenReason}

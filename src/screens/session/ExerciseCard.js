@@ -100,7 +100,6 @@ export function ExerciseCard({ session, sessionExercise, editorProps }) {
       )}
       {openSheet === 'reason' && (
         <ReasonSheet
-          isVisible
           exercise={exercise}
           item={item}
           plan={plan}

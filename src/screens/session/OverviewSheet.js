@@ -15,6 +15,7 @@ import {
   getPendingRows,
   isJumpPending,
 } from '../../training/session/progress';
+import { joinLabels } from '../../utils/text';
 import { closeBefore } from './closeBefore';
 
 const BADGES = {
@@ -91,7 +92,7 @@ function OverviewRow({ sessionExercise, badgeName, onPress }) {
     <ListRow
       title={exercise.name}
       subtitle={subtitle}
-      label={[exercise.name, subtitle, badgeLabel].filter(Boolean).join(', ')}
+      label={joinLabels([exercise.name, subtitle, badgeLabel])}
       trailing={badgeName && <Pill label={badgeLabel} {...BADGES[badgeName]} />}
       onPress={onPress}
     />

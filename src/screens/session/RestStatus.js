@@ -13,7 +13,7 @@ import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 export function RestStatus({ remainingSeconds, progress, isOver, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isNarrow } = useCompactLayout();
+  const { isNarrowForText } = useCompactLayout();
   const time = useFormat().formatTimer(remainingSeconds);
   const status = isOver ? t('session.rest.over') : `${t('session.rest.title')} ${time}`;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
@@ -24,7 +24,7 @@ export function RestStatus({ remainingSeconds, progress, isOver, onPress }) {
       style={styles.status}
       onPress={onPress}
     >
-      {!isNarrow && (
+      {!isNarrowForText && (
         <View aria-hidden>
           <ProgressRing
             label={status}

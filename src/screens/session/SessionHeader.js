@@ -21,7 +21,7 @@ export function SessionHeader({ session, onOpenOverview, onFinish }) {
   const styles = useStyles(createStyles);
   const { light } = useSelector(selectReadiness);
   const exercisesById = useSelector(selectExercisesById);
-  const { isNarrow, isShort } = useCompactLayout();
+  const { isNarrowForText, isShort } = useCompactLayout();
   const current = getCurrentExercise(session);
   // In a short window the card's own title scrolls out of view above the current set.
   const title = isShort ? exercisesById.get(current.exerciseId).name : session.dayName;
@@ -39,12 +39,12 @@ export function SessionHeader({ session, onOpenOverview, onFinish }) {
             <AppText variant="heading" role="heading" numberOfLines={1} style={styles.title}>
               {title}
             </AppText>
-            {!isNarrow && <LightPill light={light} />}
+            {!isNarrowForText && <LightPill light={light} />}
           </View>
           <ElapsedLine startedAt={session.startedAt} position={position} />
         </View>
         <IconButton icon="list" label={t('session.overview.title')} onPress={onOpenOverview} />
-        {isNarrow ? (
+        {isNarrowForText ? (
           <IconButton icon="flag" {...finishProps} />
         ) : (
           <Button variant="secondary" isCompact {...finishProps} />

@@ -10,6 +10,7 @@ import {
   getSetNumber,
   isJumpPending,
 } from '../../training/session/progress';
+import { getLoadKind } from '../../utils/loadKind';
 import { EditSetSheet } from './EditSetSheet';
 import { PlateLine } from './PlateLine';
 import { SetEditor } from './SetEditor';
@@ -34,7 +35,7 @@ export function SetList({ sessionExercise, exercise, plan, canLog, editorProps }
   function describeLastSet(row) {
     const last = plan.lastRows[row.targetIndex];
     if (!last) return null;
-    const sign = exercise.equipment === 'bodyweight' && !exercise.isAssisted ? '+' : '';
+    const sign = getLoadKind(exercise) === 'added' ? '+' : '';
     const set =
       last.weight > 0
         ? `${sign}${formatNumber(last.weight)} × ${last.reps}`

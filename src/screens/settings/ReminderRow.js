@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SwitchRow } from '../../components/SwitchRow';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useFormat } from '../../i18n/useFormat';
 import { setReminderEnabled } from '../../store/reminderActions';
 import { useAppStore, useSelector } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
 import { NextReminderText } from './NextReminderText';
-
-/** Below this window width, at normal text size, the time picker goes under the title. */
-const INLINE_PICKER_MIN_WIDTH = 360;
 
 /** The reminder is off while `time` is null. Without `weekdays` it is daily. */
 export function ReminderRow({ name, icon, time, weekdays, onChangeTime, children }) {
@@ -19,8 +17,7 @@ export function ReminderRow({ name, icon, time, weekdays, onChangeTime, children
   const store = useAppStore();
   const language = useSelector((state) => state.settings.language);
   const { TimePicker } = store.services;
-  const { width, fontScale } = useWindowDimensions();
-  const isPickerInline = width / fontScale >= INLINE_PICKER_MIN_WIDTH;
+  const isPickerInline = !useCompactLayout().isNarrowForText;
   const isEnabled = time !== null;
 
   const timePicker = isEnabled && (

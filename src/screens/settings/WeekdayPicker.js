@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppPressable } from '../../components/AppPressable';
 import { AppText } from '../../components/AppText';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useFormat } from '../../i18n/useFormat';
 import { toggleGymWeekday } from '../../store/reminderActions';
 import { useAppStore } from '../../store/StoreContext';
 import { useStyles } from '../../theme/ThemeContext';
 import { MAX_CONTROL_FONT_SCALE } from '../../theme/typography';
 
-/** A narrower window has no room for seven full-size targets in a row, so it gets two rows. */
-const SINGLE_ROW_MIN_WIDTH = 360;
 const CIRCLE_SIZE = 40;
 
 export function WeekdayPicker({ weekdays }) {
@@ -20,7 +19,8 @@ export function WeekdayPicker({ weekdays }) {
   const format = useFormat();
   const styles = useStyles(createStyles);
   const store = useAppStore();
-  const isSingleRow = useWindowDimensions().width >= SINGLE_ROW_MIN_WIDTH;
+  // A narrow window has no room for seven full-size targets in a row.
+  const isSingleRow = !useCompactLayout().isNarrow;
   const [wasRefused, setWasRefused] = useState(false);
   const refusal = wasRefused && t('settings.reminders.lastWeekday');
   useAnnouncement(refusal);

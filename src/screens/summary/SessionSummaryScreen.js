@@ -7,12 +7,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { LightPill } from '../../components/LightPill';
 import { openInTab } from '../../components/navigationRef';
 import { Screen } from '../../components/Screen';
+import { SessionTotals } from '../../components/SessionTotals';
 import { TitleHeader } from '../../components/TitleHeader';
 import { selectCheckInsById, selectFinishedSessions } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { ExerciseTimesCard } from './ExerciseTimesCard';
 import { ProgressCard } from './ProgressCard';
-import { SummaryStats } from './SummaryStats';
 
 /** Makes a return from another tab land on this tab's root. The stack handles a press while in it. */
 function useCloseOnTabReturn(navigation) {
@@ -71,7 +71,7 @@ export function SessionSummaryScreen({ navigation, route }) {
       }
       footer={footer}
     >
-      <SummaryStats session={session} />
+      <SessionTotals session={session} />
       <ProgressCard session={session} light={light} />
       <ExerciseTimesCard session={session} />
     </Screen>

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { ReasonSheet } from '../../components/ReasonSheet';
+import { useExercise } from '../../components/useExercise';
 import { planSessionExercise } from '../../store/activeSession';
-import { selectActiveSession, selectExercisesById } from '../../store/selectors';
+import { selectActiveSession } from '../../store/selectors';
 import { useAppStore, useSelector } from '../../store/StoreContext';
 import { selectCurrentCheckIn, selectReadiness } from '../../store/todaySelectors';
 import { findSubstitute, getPendingRows } from '../../training/session/progress';
@@ -53,7 +54,7 @@ const SessionExerciseRow = memo(function SessionExerciseRow({ sessionExercise, i
   const { t } = useTranslation();
   const navigation = useNavigation();
   const store = useAppStore();
-  const exercise = useSelector(selectExercisesById).get(sessionExercise.exerciseId);
+  const exercise = useExercise(sessionExercise.exerciseId);
   const checkIn = useSelector(selectCurrentCheckIn);
   const { pains } = useSelector(selectReadiness);
   const [isSheetVisible, setIsSheetVisible] = useState(false);

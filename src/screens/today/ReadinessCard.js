@@ -1,24 +1,22 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
+import { ScoreRing } from '../../components/ScoreRing';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useStyles } from '../../theme/ThemeContext';
 import { isLightCapped } from '../../training/readiness';
 import { RatingList } from './RatingList';
 import { ReadinessActions } from './ReadinessActions';
-import { ScoreRing } from './ScoreRing';
-
-/** Below this window width the headline is smaller, so that it takes fewer lines. */
-const FULL_SIZE_MIN_WIDTH = 360;
 
 /** The light of `checkIn`. `message` is an optional sentence on what it means for the plan. */
 export const ReadinessCard = memo(function ReadinessCard({ checkIn, message }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const isFullSize = useWindowDimensions().width >= FULL_SIZE_MIN_WIDTH;
+  const { isNarrow } = useCompactLayout();
   const { light, skipped } = checkIn;
 
   return (
@@ -26,7 +24,7 @@ export const ReadinessCard = memo(function ReadinessCard({ checkIn, message }) {
       <View style={styles.summary}>
         <ScoreRing checkIn={checkIn} />
         <View style={styles.texts}>
-          <AppText variant={isFullSize ? 'heading' : 'rowTitle'} role="heading" color={light}>
+          <AppText variant={isNarrow ? 'rowTitle' : 'heading'} role="heading" color={light}>
             {t(`today.headline.${light}`)}
           </AppText>
           {Boolean(message) && (

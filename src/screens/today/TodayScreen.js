@@ -1,4 +1,4 @@
-import { selectActiveSession } from '../../store/selectors';
+import { selectHasActiveSession } from '../../store/selectors';
 import { useSelector } from '../../store/StoreContext';
 import { selectSessionFinishedToday, selectTodayDay } from '../../store/todaySelectors';
 import { ActiveSessionView } from './ActiveSessionView';
@@ -6,7 +6,6 @@ import { FinishedView } from './FinishedView';
 import { NoRoutineView } from './NoRoutineView';
 import { PlanView } from './PlanView';
 
-const selectHasActiveSession = (state) => selectActiveSession(state) !== null;
 const selectHasChosenDay = (state) => state.chosenDayId !== null;
 
 export function TodayScreen() {

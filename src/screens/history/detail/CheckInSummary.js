@@ -2,36 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { IconBadge } from '../../../components/IconBadge';
+import { PAIN_APPEARANCE } from '../../../components/painAppearance';
 import { Pill } from '../../../components/Pill';
-import { ProgressRing } from '../../../components/ProgressRing';
-import { MAX_SCORE, RATING_NAMES } from '../../../constants/rules';
+import { ScoreRing } from '../../../components/ScoreRing';
+import { RATING_NAMES } from '../../../constants/rules';
 import { useStyles } from '../../../theme/ThemeContext';
-import { joinDetails } from '../sessionText';
-
-const RING_SIZE = 56;
+import { joinDetails } from '../../../utils/text';
 
 export function CheckInSummary({ checkIn }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { light, score, pains, skipped } = checkIn;
+  const { light, pains, skipped } = checkIn;
 
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
-        {skipped ? (
-          <IconBadge icon="play-skip-forward" tone={light} />
-        ) : (
-          <ProgressRing
-            label={t('history.detail.score', { score, max: MAX_SCORE })}
-            progress={score / MAX_SCORE}
-            tone={light}
-            size={RING_SIZE}
-            strokeWidth={6}
-          >
-            <AppText variant="heading">{score}</AppText>
-          </ProgressRing>
-        )}
+        <ScoreRing checkIn={checkIn} isCompact />
         <View style={styles.texts}>
           <AppText variant="heading" color={light}>
             {t(`common.lightDay.${light}`)}
@@ -57,8 +43,7 @@ export function CheckInSummary({ checkIn }) {
           {pains.map(({ zone, kind }) => (
             <Pill
               key={zone}
-              tone={kind === 'sharp' ? 'red' : 'yellow'}
-              icon={kind === 'sharp' ? 'bandage' : 'warning'}
+              {...PAIN_APPEARANCE[kind]}
               label={joinDetails([t(`common.zone.${zone}`), t(`common.painKind.${kind}`)])}
             />
           ))}

@@ -8,12 +8,11 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { useExercise } from '../../../components/useExercise';
 import { useFormat } from '../../../i18n/useFormat';
-import { selectExercisesById } from '../../../store/selectors';
-import { useSelector } from '../../../store/StoreContext';
 import { useStyles } from '../../../theme/ThemeContext';
 import { getNewSetValues } from '../../../training/session/pastSets';
-import { joinLabels } from '../sessionText';
+import { joinLabels } from '../../../utils/text';
 import { ExerciseOutcome } from './ExerciseOutcome';
 import { PastSetRow } from './PastSetRow';
 import { PastSetSheet } from './PastSetSheet';
@@ -25,7 +24,7 @@ export function PastExerciseCard({ session, sessionExercise, duration }) {
   const { formatDuration } = useFormat();
   const styles = useStyles(createStyles);
   const { exerciseId, sets } = sessionExercise;
-  const exercise = useSelector((state) => selectExercisesById(state).get(exerciseId));
+  const exercise = useExercise(exerciseId);
   const [editedSet, setEditedSet] = useState(null);
   const durationText = duration === undefined ? null : formatDuration(duration);
 

@@ -5,14 +5,15 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { SessionTotals } from '../../../components/SessionTotals';
 import { useFormat } from '../../../i18n/useFormat';
 import { isFinished } from '../../../training/history';
 import { getLoggedSetCount } from '../../../training/session/progress';
 import { getExerciseDurations } from '../../../training/sessionTimes';
-import { getSessionTitle, joinDetails } from '../sessionText';
+import { joinDetails } from '../../../utils/text';
+import { getSessionTitle } from '../sessionText';
 import { ConditionCard } from './ConditionCard';
 import { PastExerciseCard } from './PastExerciseCard';
-import { SessionTotals } from './SessionTotals';
 import { UnfinishedBanner } from './UnfinishedBanner';
 import { useSessionDeletion } from './useSessionDeletion';
 

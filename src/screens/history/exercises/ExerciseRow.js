@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { ListRow } from '../../../components/ListRow';
 import { useFormat } from '../../../i18n/useFormat';
 import { getProgressPoints } from '../../../training/exerciseProgress';
-import { joinDetails } from '../sessionText';
+import { joinDetails } from '../../../utils/text';
 import { TrendLine } from './TrendLine';
 
 const TREND_SESSION_COUNT = 12;

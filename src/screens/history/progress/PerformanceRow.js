@@ -10,7 +10,8 @@ import { Pill } from '../../../components/Pill';
 import { useFormat } from '../../../i18n/useFormat';
 import { useStyles } from '../../../theme/ThemeContext';
 import { getExerciseSets, hasJumped } from '../../../training/exerciseProgress';
-import { describeLight, joinDetails, joinLabels } from '../sessionText';
+import { joinDetails, joinLabels } from '../../../utils/text';
+import { describeLight } from '../sessionText';
 import { useSessionLight } from '../useSessionLight';
 
 /** What `session` logged of `exercise`, without the warm-ups. */

@@ -6,7 +6,8 @@ import { AppText } from '../../../components/AppText';
 import { useFormat } from '../../../i18n/useFormat';
 import { useStyles, useTheme } from '../../../theme/ThemeContext';
 import { MAX_CONTROL_FONT_SCALE } from '../../../theme/typography';
-import { describeLight, joinLabels } from '../sessionText';
+import { joinLabels } from '../../../utils/text';
+import { describeLight } from '../sessionText';
 import { useSessionLight } from '../useSessionLight';
 
 const CIRCLE_SIZE = 36;

@@ -9,7 +9,7 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { useFormat } from '../../../i18n/useFormat';
 import { useStyles } from '../../../theme/ThemeContext';
 import { getYear, listMonths } from '../../../utils/calendar';
-import { joinLabels } from '../sessionText';
+import { joinLabels } from '../../../utils/text';
 
 /** Picks one of `months` by year and month, and then closes. */
 export function MonthSheet({ months, value, onChange, onClose }) {

@@ -13,7 +13,8 @@ import { isFinished } from '../../../training/history';
 import { hasTakenJump } from '../../../training/jump';
 import { getLoggedSetCount } from '../../../training/session/progress';
 import { getSessionDuration } from '../../../training/sessionTimes';
-import { describeLight, getSessionTitle, joinDetails, joinLabels } from '../sessionText';
+import { joinDetails, joinLabels } from '../../../utils/text';
+import { describeLight, getSessionTitle } from '../sessionText';
 import { useSessionLight } from '../useSessionLight';
 
 export const SessionRow = memo(function SessionRow({ session, onOpen }) {
