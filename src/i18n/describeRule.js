@@ -10,6 +10,7 @@ import {
   REPS_IN_RESERVE,
   TRAIN_LIGHT_PERCENT,
 } from '../constants/rules';
+import { isRedFirstTime } from './describeReason';
 
 /** The engine's thresholds, under the names that the messages of `rules` use. */
 export const RULE_PARAMS = {
@@ -28,6 +29,7 @@ export const RULE_PARAMS = {
 
 /** Returns the keys of the sentences under `rules.applied` that explain `reason`. */
 function getSentenceKeys({ code, params }, exercise) {
+  if (isRedFirstTime({ code, params })) return ['red.firstTime', 'chooseWeight'];
   const jumpKey = exercise.isAssisted ? 'jumpAssisted' : 'jump';
   switch (code) {
     case 'red':

@@ -47,14 +47,20 @@ export function replanExercise(state, sessionExercise) {
   return applyPlan(sessionExercise, planSessionExercise(state, sessionExercise), exercise);
 }
 
+/** A complete exercise reopens only when a reduction that lowered none of its sets is lifted. */
+function replanUnlessComplete(state, sessionExercise) {
+  const replanned = replanExercise(state, sessionExercise);
+  const isReductionLifted = sessionExercise.isReduced && !replanned.isReduced;
+  const isComplete = getPendingRows(sessionExercise).length === 0;
+  return isComplete && !isReductionLifted ? sessionExercise : replanned;
+}
+
 /** Call after a change to something that plans read: the check-in, an exercise or a past set. */
 export function replanActiveSession(store) {
   updateActiveSession(store, (session, state) => ({
     ...session,
     exercises: session.exercises.map((sessionExercise) =>
-      getPendingRows(sessionExercise).length > 0
-        ? replanExercise(state, sessionExercise)
-        : sessionExercise,
+      replanUnlessComplete(state, sessionExercise),
     ),
   }));
 }

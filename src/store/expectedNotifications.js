@@ -1,5 +1,6 @@
+import { describeJumpOffer } from '../i18n/describeReason';
 import { createFormatter } from '../i18n/format';
-import { getNextSet, getSetNumber } from '../training/session/progress';
+import { getNextSet, getSetNumber, isJumpPending } from '../training/session/progress';
 import { selectActiveSession, selectExercisesById } from './selectors';
 
 function describeNextSet(store, t, session) {
@@ -11,6 +12,10 @@ function describeNextSet(store, t, session) {
   const exercise = selectExercisesById(state).get(sessionExercise.exerciseId);
   const preferences = store.services.locale.getPreferences();
   const format = createFormatter({ t, language: state.settings.language, preferences });
+  if (row.kind === 'working' && isJumpPending(sessionExercise)) {
+    const offer = describeJumpOffer(sessionExercise.reason, exercise, { t, format });
+    return `${exercise.name}: ${offer}`;
+  }
   return t(`notification.rest.body.${row.kind}`, {
     name: exercise.name,
     number: getSetNumber(sessionExercise.rows, row),

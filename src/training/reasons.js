@@ -12,7 +12,11 @@ function getRedChange({ rows, usualRows, exercise }) {
 
 function getRedReason(facts) {
   const change = getRedChange(facts);
-  if (facts.rows[0].weight === null && change === 'none') return getFirstTimeReason(facts);
+  if (facts.rows[0].weight === null) {
+    const firstTimeReason = getFirstTimeReason(facts);
+    if (change === 'none') return firstTimeReason;
+    return { code: 'red', params: { change, ...firstTimeReason.params } };
+  }
   return { code: facts.earnedRows ? 'redJumpWaits' : 'red', params: { change } };
 }
 
