@@ -33,7 +33,7 @@ export function createStandInServices({
     haptics: createRecorder(['playConfirm', 'playSelection', 'playAlert']),
     keepAwake: createRecorder(['activate', 'deactivate']),
     splashScreen: createRecorder(['hide']),
-    systemUi: createRecorder(['setBackgroundColor']),
+    systemUi: createRecorder(['setBackgroundColor', 'setTheme']),
     locale: { getPreferences: () => ({ ...DEFAULT_PREFERENCES, ...preferences }) },
     appInfo: { version },
     ...overrides,

@@ -21,7 +21,12 @@ export function AppShell({ children }) {
   const styles = useStyles(createStyles);
   const areFontsLoaded = useAppFonts();
   const isDataLoaded = useSelector((state) => state.isLoaded);
+  const themePreference = useSelector((state) => state.settings.theme);
   const isReady = areFontsLoaded && isDataLoaded;
+
+  useEffect(() => {
+    systemUi.setTheme(themePreference);
+  }, [systemUi, themePreference]);
 
   useEffect(() => {
     systemUi.setBackgroundColor(theme.colors.background);

@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
+import { Appearance } from 'react-native';
 
 const KEEP_AWAKE_TAG = 'session';
 
@@ -16,6 +17,9 @@ export const keepAwake = {
 
 export const systemUi = {
   setBackgroundColor: (color) => ignoreMissingWindow(SystemUI.setBackgroundColorAsync(color)),
+  /** Makes system dialogs and bars follow `preference`, a value of `settings.theme`. */
+  setTheme: (preference) =>
+    Appearance.setColorScheme(preference === 'system' ? 'auto' : preference),
 };
 
 /** Keeps the splash screen up until `hide`. Call it before the first render. */

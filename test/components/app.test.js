@@ -64,12 +64,12 @@ test('hides the tab bar only while the keyboard is open', async () => {
 
 test('applies stored settings at launch', async () => {
   const settings = { language: 'es', theme: 'dark' };
-  const setBackgroundColor = jest.fn();
+  const systemUi = { setBackgroundColor: jest.fn(), setTheme: jest.fn() };
 
-  await renderApp({ data: { settings }, services: { systemUi: { setBackgroundColor } } });
+  await renderApp({ data: { settings }, services: { systemUi } });
 
   expect(screen.getByRole('tab', { name: 'Hoy' })).toBeSelected();
-  expect(setBackgroundColor).toHaveBeenLastCalledWith(DARK_THEME.colors.background);
+  expect(systemUi.setBackgroundColor).toHaveBeenLastCalledWith(DARK_THEME.colors.background);
 });
 
 test('skips onboarding on the next launch', async () => {

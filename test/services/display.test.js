@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
 
 import { createSplashScreen, keepAwake, systemUi } from '../../src/services/display';
 
@@ -39,4 +40,15 @@ test('sets the background colour of the root view', async () => {
   await systemUi.setBackgroundColor('#0A1628');
 
   expect(setBackgroundColorAsync).toHaveBeenCalledWith('#0A1628');
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'auto'],
+])('gives the theme %s to the system as %s', (preference, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  systemUi.setTheme(preference);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });
