@@ -26,5 +26,6 @@ export function useSetFields({ set, exercise, onChange }) {
     return isValid ? { weight: weightField.value, reps: repsField.value } : null;
   }
 
-  return { exercise, unit: set.unit, weightField, repsField, readValues };
+  const isDirty = weightField.value !== set.weight || repsField.value !== set.reps;
+  return { isDirty, exercise, unit: set.unit, weightField, repsField, readValues };
 }

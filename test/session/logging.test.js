@@ -74,6 +74,17 @@ test('a confirmed set can be corrected', async () => {
   expect(screen.getByText('60 kg × 7')).toBeOnTheScreen();
 });
 
+test('closing a changed set asks before the change is lost', async () => {
+  await openSession({ data });
+  await confirmSets(1);
+  await pressControl(/^Set 1 done/);
+  await typeInField('Reps', '7');
+
+  await pressControl('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('the last set of an exercise can be undone from the next card', async () => {
   await openSession({ data });
   await confirmSets(3);

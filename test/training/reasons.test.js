@@ -31,6 +31,7 @@ test.each([
   ['Every set reached 12 at 60 kg: time to add weight', { history: ['60×12,12,12'] }],
   ['Every set reached 12: time to add weight', { history: ['0×12,12,12'], exercise: PUSH_UP }],
   ['First time: pick a weight you can lift 8 times', {}],
+  ['Red day: one set fewer. Pick a weight for 8 reps', { light: 'red' }],
   ['First time: start at 8 reps', { item: { startWeight: 40 } }],
   ['Shoulder: this area is not trained today', { pains: [{ zone: 'shoulder', kind: 'sharp' }] }],
 ])('says "%s"', (expected, options) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { FormSheet, FormSheetBody } from '../../components/FormSheet';
 import { SetFields } from '../../components/SetFields';
 import { useSetFields } from '../../components/useSetFields';
 import { editSet, undoSet } from '../../store/setActions';
@@ -9,9 +9,9 @@ import { useAppStore } from '../../store/StoreContext';
 
 export function EditSetSheet({ name, ...formProps }) {
   return (
-    <BottomSheet title={name} subtitle={formProps.exercise.name} onClose={formProps.onClose}>
+    <FormSheet title={name} subtitle={formProps.exercise.name} onClose={formProps.onClose}>
       <EditSetForm {...formProps} />
-    </BottomSheet>
+    </FormSheet>
   );
 }
 
@@ -33,15 +33,17 @@ function EditSetForm({ set, exercise, address, onClose }) {
   }
 
   return (
-    <>
+    <FormSheetBody
+      isDirty={fields.isDirty}
+      footer={<Button label={t('common.action.save')} onPress={handleSave} />}
+    >
       <SetFields fields={fields} />
-      <Button label={t('common.action.save')} onPress={handleSave} />
       <Button
         variant="dangerLink"
         icon="arrow-undo"
         label={t('session.set.undo')}
         onPress={handleUndo}
       />
-    </>
+    </FormSheetBody>
   );
 }

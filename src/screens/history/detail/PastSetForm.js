@@ -3,23 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
+import { FormSheetBody } from '../../../components/FormSheet';
 import { SetFields } from '../../../components/SetFields';
 import { useSetFields } from '../../../components/useSetFields';
 import { SET_KINDS } from '../../../constants/records';
 import { getFollowingIncrement } from '../../../training/exerciseEdits';
 
-/** `onSave` gets a valid `{ weight, reps, kind }`. `onEdit` is called on every change. */
-export function PastSetForm({ set, exercise, onEdit, onSave, onDelete }) {
+/** `onSave` gets a valid `{ weight, reps, kind }`. */
+export function PastSetForm({ set, exercise, onSave, onDelete }) {
   const { t } = useTranslation();
   // A set keeps the unit that it was logged in, so it steps by an increment of that unit.
   const increment = getFollowingIncrement(exercise, { ...exercise, unit: set.unit });
-  const fields = useSetFields({ set, exercise: { ...exercise, increment }, onChange: onEdit });
+  const fields = useSetFields({ set, exercise: { ...exercise, increment } });
   const [kind, setKind] = useState(set.kind);
-
-  function changeKind(nextKind) {
-    setKind(nextKind);
-    onEdit();
-  }
 
   function submitForm() {
     const values = fields.readValues();
@@ -27,15 +23,17 @@ export function PastSetForm({ set, exercise, onEdit, onSave, onDelete }) {
   }
 
   return (
-    <>
+    <FormSheetBody
+      isDirty={fields.isDirty || kind !== set.kind}
+      footer={<Button label={t('common.action.save')} onPress={submitForm} />}
+    >
       <SetFields fields={fields} />
       <ChipGroup
         label={t('history.set.kind.label')}
         options={SET_KINDS.map((value) => ({ value, label: t(`history.set.kind.${value}`) }))}
         value={kind}
-        onChange={changeKind}
+        onChange={setKind}
       />
-      <Button label={t('common.action.save')} onPress={submitForm} />
       {onDelete && (
         <Button
           label={t('history.set.delete')}
@@ -44,6 +42,6 @@ export function PastSetForm({ set, exercise, onEdit, onSave, onDelete }) {
           onPress={onDelete}
         />
       )}
-    </>
+    </FormSheetBody>
   );
 }

@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet } from '../../../components/BottomSheet';
-import { useConfirmDiscard } from '../../../components/useConfirmDiscard';
+import { FormSheet } from '../../../components/FormSheet';
 import { useUndoToast } from '../../../components/useUndoToast';
 import {
   addPastSet,
@@ -19,10 +17,8 @@ import { useSessionDeletion } from './useSessionDeletion';
 export function PastSetSheet({ session, sessionExercise, exercise, set, onClose }) {
   const { t } = useTranslation();
   const store = useAppStore();
-  const confirmDiscard = useConfirmDiscard();
   const showUndoToast = useUndoToast();
   const requestSessionDeletion = useSessionDeletion(session.id);
-  const [isEdited, setIsEdited] = useState(false);
   const address = { sessionId: session.id, sessionExerciseId: sessionExercise.id };
   const isNew = set.id === undefined;
 
@@ -45,23 +41,18 @@ export function PastSetSheet({ session, sessionExercise, exercise, set, onClose 
     });
   }
 
-  async function requestClose() {
-    if (!isEdited || (await confirmDiscard())) onClose();
-  }
-
   const title = isNew
     ? t('history.set.add')
     : t(`history.set.name.${set.kind}`, { number: getSetNumber(sessionExercise.sets, set) });
 
   return (
-    <BottomSheet title={title} subtitle={exercise.name} onClose={requestClose}>
+    <FormSheet title={title} subtitle={exercise.name} onClose={onClose}>
       <PastSetForm
         set={set}
         exercise={exercise}
-        onEdit={() => setIsEdited(true)}
         onSave={saveSet}
         onDelete={isNew ? null : deleteSet}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }
