@@ -8,14 +8,13 @@ import { SortableRow } from './SortableRow';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useItemCommands } from './useItemCommands';
 
-export function ItemRow({ dayId, item, itemCount }) {
-  const exercise = useExercise(item.exerciseId);
+export function ItemRow(props) {
+  const exercise = useExercise(props.item.exerciseId);
   // The sortable list drops a row one render after its exercise is deleted or merged.
-  if (!exercise) return null;
-  return <ItemRowContent dayId={dayId} item={item} itemCount={itemCount} exercise={exercise} />;
+  return exercise ? <ItemRowContent {...props} exercise={exercise} /> : null;
 }
 
-function ItemRowContent({ dayId, item, itemCount, exercise }) {
+function ItemRowContent({ dayId, item, itemCount, exercise, hasGestures }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatItem, formatTimer } = useFormat();
@@ -24,22 +23,26 @@ function ItemRowContent({ dayId, item, itemCount, exercise }) {
     .filter(([, command]) => !command.isDisabled)
     .map(([name, { label }]) => ({ name, label }));
 
-  return (
-    <SwipeToRemove onRemove={commands.remove.onPress}>
-      <SortableRow id={item.id}>
-        <ListRow
-          title={exercise.name}
-          subtitle={t('routine.item.summary', {
-            volume: formatItem(item),
-            rest: formatTimer(item.restSec),
-            equipment: t(`common.equipment.${exercise.equipment}`),
-          })}
-          hasChevron={false}
-          accessibilityActions={accessibilityActions}
-          onAccessibilityAction={({ nativeEvent }) => commands[nativeEvent.actionName].onPress()}
-          onPress={() => navigation.navigate('ItemEditor', { dayId, itemId: item.id })}
-        />
-      </SortableRow>
-    </SwipeToRemove>
+  const row = (
+    <SortableRow id={item.id} hasGestures={hasGestures}>
+      <ListRow
+        title={exercise.name}
+        subtitle={t('routine.item.summary', {
+          volume: formatItem(item),
+          rest: formatTimer(item.restSec),
+          equipment: t(`common.equipment.${exercise.equipment}`),
+        })}
+        hasChevron={false}
+        accessibilityActions={accessibilityActions}
+        onAccessibilityAction={({ nativeEvent }) => commands[nativeEvent.actionName].onPress()}
+        onPress={() => navigation.navigate('ItemEditor', { dayId, itemId: item.id })}
+      />
+    </SortableRow>
+  );
+
+  return hasGestures ? (
+    <SwipeToRemove onRemove={commands.remove.onPress}>{row}</SwipeToRemove>
+  ) : (
+    row
   );
 }

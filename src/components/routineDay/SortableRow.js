@@ -8,18 +8,19 @@ import { Icon } from '../Icon';
 const HANDLE_SIZE = 52;
 
 /** A row of a SortableList. Screen readers skip the handle and use Move up and Move down. */
-export function SortableRow({ id, children }) {
+export function SortableRow({ id, hasGestures = true, children }) {
   const styles = useStyles(createStyles);
+  const Handle = hasGestures ? Sortable.Handle : View;
   return (
     <View style={styles.container}>
       <Divider style={styles.divider} />
       <View style={styles.row}>
         <View style={styles.content}>{children}</View>
-        <Sortable.Handle style={styles.handle}>
+        <Handle style={styles.handle}>
           <View testID={`drag-handle-${id}`}>
             <Icon name="reorder-two-outline" color="textSubtle" size={24} />
           </View>
-        </Sortable.Handle>
+        </Handle>
       </View>
     </View>
   );

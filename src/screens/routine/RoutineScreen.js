@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { DeferredContent } from '../../components/DeferredContent';
 import { DayNameSheet } from '../../components/routineDay/DayNameSheet';
 import { Screen } from '../../components/Screen';
 import { TitleHeader } from '../../components/TitleHeader';
@@ -59,9 +58,7 @@ export function RoutineScreen({ navigation, route }) {
       {days.length === 0 ? (
         <EmptyRoutine />
       ) : (
-        <DeferredContent>
-          <DayList days={days} expansion={expansion} onAddDay={() => setIsAddingDay(true)} />
-        </DeferredContent>
+        <DayList days={days} expansion={expansion} onAddDay={() => setIsAddingDay(true)} />
       )}
       {Boolean(route.params?.isAddingDay) && (
         <DayNameSheet onSave={handleAddDay} onClose={() => setIsAddingDay(false)} />

@@ -6,6 +6,7 @@ import { BackHeader } from '../../components/BackHeader';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useProgressiveItems } from '../../components/useProgressiveItems';
 import { RULE_PARAMS } from '../../i18n/describeRule';
 import { useFormat } from '../../i18n/useFormat';
 import { selectSettings } from '../../store/selectors';
@@ -21,6 +22,7 @@ export function RulesScreen() {
   const format = useFormat();
   const unit = useSelector(selectSettings).defaultUnit;
   const { exercise, item, examples } = useMemo(() => getRuleExamples(unit), [unit]);
+  const sections = useProgressiveItems(Object.entries(RULE_SECTIONS), 1);
   const introParams = {
     item: format.formatItem(item),
     increment: format.formatWeight(exercise.increment, unit),
@@ -51,7 +53,7 @@ export function RulesScreen() {
   return (
     <Screen header={<BackHeader title={t('rules.title')} />}>
       <AppText color="textSubtle">{t('rules.intro', introParams)}</AppText>
-      {Object.entries(RULE_SECTIONS).map(([name, topics]) => (
+      {sections.map(([name, topics]) => (
         <Section key={name} title={t(`rules.section.${name}`)}>
           {topics.map(renderTopic)}
         </Section>

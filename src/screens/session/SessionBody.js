@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { NotificationBanner, useNotificationProblem } from '../../components/NotificationBanner';
@@ -12,7 +12,7 @@ import { LastSetCard } from './LastSetCard';
 import { UpNextCard } from './UpNextCard';
 import { useEditorScroll } from './useEditorScroll';
 
-export function SessionBody({ session, isComplete }) {
+export const SessionBody = memo(function SessionBody({ session, isComplete }) {
   const styles = useStyles(createStyles);
   const pageProps = useScrollProps();
   const [isBannerDismissed, setIsBannerDismissed] = useState(false);
@@ -40,7 +40,7 @@ export function SessionBody({ session, isComplete }) {
       </DoubleTapGuard>
     </ScrollView>
   );
-}
+});
 
 function createStyles({ spacing }) {
   return { content: { gap: spacing.md } };

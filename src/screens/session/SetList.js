@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../i18n/useFormat';
@@ -17,7 +17,13 @@ import { SetEditor } from './SetEditor';
 import { SetRow } from './SetRow';
 
 /** The rows of a card. Without `canLog` only the confirmed ones show. */
-export function SetList({ sessionExercise, exercise, plan, canLog, editorProps }) {
+export const SetList = memo(function SetList({
+  sessionExercise,
+  exercise,
+  plan,
+  canLog,
+  editorProps,
+}) {
   const { t } = useTranslation();
   const store = useAppStore();
   const { formatNumber, formatSet } = useFormat();
@@ -87,4 +93,4 @@ export function SetList({ sessionExercise, exercise, plan, canLog, editorProps }
       )}
     </>
   );
-}
+});

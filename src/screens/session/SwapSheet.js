@@ -7,11 +7,15 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { DividedList } from '../../components/DividedList';
 import { ListRow } from '../../components/ListRow';
+import { useProgressiveItems } from '../../components/useProgressiveItems';
 import { useFormat } from '../../i18n/useFormat';
 import { skipExercise, swapExercise } from '../../store/sessionExerciseActions';
 import { useAppStore } from '../../store/StoreContext';
 import { listSwapOptions } from '../../store/substitutes';
 import { closeBefore } from './closeBefore';
+
+// Enough rows to give the sheet its full height on its first frame.
+const INITIAL_OPTION_COUNT = 11;
 
 /** Lists the alternatives to an exercise. With `isSkipping`, skipping it is the main action. */
 export function SwapSheet({ session, sessionExercise, exercise, isSkipping, onClose }) {
@@ -20,6 +24,7 @@ export function SwapSheet({ session, sessionExercise, exercise, isSkipping, onCl
   const navigation = useNavigation();
   const { formatPlan, formatShortDate } = useFormat();
   const [options] = useState(() => listSwapOptions(store.getState(), sessionExercise));
+  const visibleOptions = useProgressiveItems(options, INITIAL_OPTION_COUNT);
   const { name, primaryMuscle: muscle } = exercise;
   const sessionExerciseId = sessionExercise.id;
 
@@ -54,7 +59,7 @@ export function SwapSheet({ session, sessionExercise, exercise, isSkipping, onCl
     >
       {options.length === 0 && <Banner icon="swap-horizontal" title={t('session.swap.none')} />}
       <DividedList>
-        {options.map((option) => (
+        {visibleOptions.map((option) => (
           <ListRow
             key={option.exercise.id}
             title={option.exercise.name}

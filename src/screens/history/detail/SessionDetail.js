@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { SessionTotals } from '../../../components/SessionTotals';
+import { useProgressiveItems } from '../../../components/useProgressiveItems';
 import { useFormat } from '../../../i18n/useFormat';
 import { isFinished } from '../../../training/history';
 import { getLoggedSetCount } from '../../../training/session/progress';
@@ -17,10 +18,13 @@ import { PastExerciseCard } from './PastExerciseCard';
 import { UnfinishedBanner } from './UnfinishedBanner';
 import { useSessionDeletion } from './useSessionDeletion';
 
+const INITIAL_CARD_COUNT = 2;
+
 export function SessionDetail({ session }) {
   const { t } = useTranslation();
   const format = useFormat();
   const requestDeletion = useSessionDeletion(session.id);
+  const sessionExercises = useProgressiveItems(session.exercises, INITIAL_CARD_COUNT);
   const durations = getExerciseDurations(session);
   const subtitle = joinDetails([
     format.formatMediumDate(session.date),
@@ -36,7 +40,7 @@ export function SessionDetail({ session }) {
       <SessionTotals session={session} />
       <ConditionCard session={session} />
       <Section title={t('history.detail.exercises')}>
-        {session.exercises.map((sessionExercise) => (
+        {sessionExercises.map((sessionExercise) => (
           <PastExerciseCard
             key={sessionExercise.id}
             session={session}

@@ -54,7 +54,7 @@ export function ExerciseList() {
           <ExerciseRow exercise={item.exercise} sessions={item.sessions} onOpen={openExercise} />
         </CardListItem>
       )}
-      initialNumToRender={12}
+      initialNumToRender={10}
       windowSize={7}
       ListHeaderComponentStyle={styles.search}
       ListHeaderComponent={

@@ -24,10 +24,8 @@ export function RestDay({ date, isToday }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View aria-hidden style={styles.target}>
-      <View style={[styles.circle, isToday && styles.today]}>
-        <DayNumber date={date} color={isToday ? 'actionText' : 'textSubtle'} />
-      </View>
+    <View aria-hidden style={[styles.circle, isToday && styles.today]}>
+      <DayNumber date={date} color={isToday ? 'actionText' : 'textSubtle'} />
     </View>
   );
 }

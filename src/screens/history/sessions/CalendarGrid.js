@@ -59,7 +59,7 @@ export function CalendarGrid({ month, sessions, onOpenSession }) {
         ))}
       </View>
       {getMonthWeeks(month, format.weekdays[0]).map((dates, weekIndex) => (
-        <View key={weekIndex} style={styles.week}>
+        <View key={weekIndex} style={[styles.week, styles.days]}>
           {dates.map((date, dayIndex) => (
             <View key={dayIndex} style={styles.cell}>
               {date !== null && renderDay(date)}
@@ -84,9 +84,10 @@ export function CalendarGrid({ month, sessions, onOpenSession }) {
   );
 }
 
-function createStyles() {
+function createStyles({ minTargetSize }) {
   return {
     week: { flexDirection: 'row' },
+    days: { alignItems: 'center', height: minTargetSize },
     cell: { flex: 1, minWidth: 0, alignItems: 'center' },
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -32,10 +32,13 @@ export function CheckInScreen({ navigation }) {
   const isComplete = RATING_NAMES.every((name) => name in ratings);
   const hasPain = checkIn?.pains.length > 0;
 
-  function handleRate(name, rating) {
-    store.services.haptics.playSelection();
-    setRatings((current) => ({ ...current, [name]: rating }));
-  }
+  const handleRate = useCallback(
+    (name, rating) => {
+      store.services.haptics.playSelection();
+      setRatings((current) => ({ ...current, [name]: rating }));
+    },
+    [store],
+  );
 
   function handleSkip() {
     skipCheckIn(store);
@@ -53,7 +56,7 @@ export function CheckInScreen({ navigation }) {
       name={name}
       value={ratings[name]}
       isCompact={isCompact}
-      onChange={(rating) => handleRate(name, rating)}
+      onChange={handleRate}
     />
   ));
   const skipButton = !checkIn && (

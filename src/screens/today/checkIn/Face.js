@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../../theme/ThemeContext';
@@ -11,7 +12,7 @@ const FACES = {
 };
 
 /** The drawn face of a `rating` from 1 to 5. It takes its colour when selected. */
-export function Face({ rating, isSelected, size }) {
+export const Face = memo(function Face({ rating, isSelected, size }) {
   const { colors, tones } = useTheme();
   const { tone, mouth, isOpen } = FACES[rating];
   const featureColor = isSelected ? tones[tone].onFill : colors.textSubtle;
@@ -31,4 +32,4 @@ export function Face({ rating, isSelected, size }) {
       />
     </Svg>
   );
-}
+});

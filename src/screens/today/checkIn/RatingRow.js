@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { Face } from './Face';
 const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 
 /** Five faces for the rating `name`. `value` is undefined until one is chosen. */
-export function RatingRow({ name, value, isCompact, onChange }) {
+export const RatingRow = memo(function RatingRow({ name, value, isCompact, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const title = t(`common.rating.${name}`);
@@ -39,7 +40,7 @@ export function RatingRow({ name, value, isCompact, onChange }) {
             label={t('checkIn.faceLabel', { title, rating, word: getWord(rating) })}
             aria-checked={rating === value}
             style={styles.face}
-            onPress={() => onChange(rating)}
+            onPress={() => onChange(name, rating)}
           >
             <Face rating={rating} isSelected={rating === value} size={isCompact ? 42 : 52} />
           </AppPressable>
@@ -47,7 +48,7 @@ export function RatingRow({ name, value, isCompact, onChange }) {
       </View>
     </View>
   );
-}
+});
 
 function createStyles({ spacing }) {
   return {
