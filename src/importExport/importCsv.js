@@ -1,8 +1,10 @@
 import { getLoggedSetCount } from '../training/session/progress';
 import { buildPreview } from './buildPreview';
 import { sumBy } from './collections';
-import { resolveExercises } from './exercises/resolveExercises';
-import { MAX_HISTORY_SET_COUNT } from './importLimits';
+import { createExerciseIndex } from './exercises/createExerciseIndex';
+import { createExercises } from './exercises/createExercises';
+import { resolveUnits } from './exercises/resolveUnits';
+import { createTooManySetsResult, MAX_HISTORY_SET_COUNT } from './importLimits';
 import { runToCompletion } from './progress';
 import { createErrorResult, createQuestionResult } from './results';
 import { createSkipLog } from './rows/createSkipLog';
@@ -10,11 +12,8 @@ import { detectConventions } from './rows/detectConventions';
 import { findHeader } from './rows/findHeader';
 import { readRows } from './rows/readRows';
 import { buildSessions } from './sessions/buildSessions';
+import { excludeStoredSessions } from './sessions/excludeStoredSessions';
 import { groupWorkouts } from './sessions/groupWorkouts';
-
-function countSets(sessions) {
-  return sumBy(sessions, getLoggedSetCount);
-}
 
 /** Returns `{ source, workouts, skippedRows, ignoredRowCount }`, `{ question }` or `{ error }`. */
 function* readWorkouts({ text, answers, maxSetCount, now }) {
@@ -35,17 +34,26 @@ function* readWorkouts({ text, answers, maxSetCount, now }) {
   return { source: header.source, workouts, skippedRows, ignoredRowCount };
 }
 
-function findLatestUnit(workouts) {
-  const hasUnit = (row) => row.unit !== null;
-  return workouts.findLast((workout) => workout.rows.some(hasUnit))?.rows.find(hasUnit).unit;
-}
-
 /** The heaviest recent set is the one whose unit the lifter knows at a glance. */
 function createUnitQuestion(workouts) {
-  const { exerciseName, weight, reps } = workouts[workouts.length - 1].rows.reduce((top, row) =>
-    row.weight > top.weight ? row : top,
-  );
-  return createQuestionResult('unit', { exerciseName, weight, reps });
+  const { block, set } = workouts
+    .at(-1)
+    .rows.reduce((top, row) => (row.set.weight > top.set.weight ? row : top));
+  const { weight, reps } = set;
+  return createQuestionResult('unit', { exerciseName: block.exerciseName, weight, reps });
+}
+
+/** Returns `{ fileSessions, createdExercises }` for `workouts`, with the newest session first. */
+function* buildRecords({ workouts, library, storedSessions, fileUnit, mayHoldConversions, now }) {
+  const { findFileExercise, getFileExercises } = createExerciseIndex(library);
+  const sessions = yield* buildSessions({ workouts, storedSessions, findFileExercise });
+  const fileExercises = yield* resolveUnits({
+    fileExercises: getFileExercises(),
+    fileUnit,
+    mayHoldConversions,
+  });
+  const createdExercises = yield* createExercises({ fileExercises, library, now });
+  return { fileSessions: sessions.reverse(), createdExercises };
 }
 
 /**
@@ -63,37 +71,33 @@ export function* importCsvInSteps({
   answers = {},
   getDayName = (number) => `Day ${number}`,
 }) {
-  const storedSetCount = countSets(sessions);
+  const storedSetCount = sumBy(sessions, getLoggedSetCount);
   const maxSetCount = MAX_HISTORY_SET_COUNT + storedSetCount;
   const file = yield* readWorkouts({ text, answers, maxSetCount, now });
   if (!file.workouts) return file;
   const { workouts, ...fileSummary } = file;
 
-  const fileUnit = findLatestUnit(workouts) ?? answers.unit;
+  const fileUnit = workouts.findLast((workout) => workout.unit)?.unit ?? answers.unit;
   if (!fileUnit) return createUnitQuestion(workouts);
 
-  const createdExercises = yield* resolveExercises({
+  const { fileSessions, createdExercises } = yield* buildRecords({
     workouts,
     library: exercises,
+    storedSessions: sessions,
     fileUnit,
     mayHoldConversions: file.source !== 'setlight',
     now,
   });
-  const { fileSessions, newSessions } = yield* buildSessions({
-    workouts,
-    storedSessions: sessions,
-  });
-
   const preview = buildPreview({
     ...fileSummary,
     fileSessions,
-    newSessions,
+    newSessions: excludeStoredSessions(fileSessions, sessions),
     library: exercises,
     createdExercises,
     getDayName,
   });
   if (preview.setCount > 0 && storedSetCount + preview.setCount > MAX_HISTORY_SET_COUNT) {
-    return createErrorResult('tooManySets', { maxSetCount: MAX_HISTORY_SET_COUNT });
+    return createTooManySetsResult();
   }
   return { preview };
 }

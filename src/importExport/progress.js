@@ -22,10 +22,9 @@ export function* scaleProgress(steps, [start, end]) {
 
 /** The part of the progress bar that each stage of a CSV import fills. */
 export const PROGRESS_RANGES = {
-  rows: [0, 0.55],
-  sessions: [0.55, 0.7],
-  names: [0.7, 0.75],
-  units: [0.75, 0.8],
-  exercises: [0.8, 0.85],
-  records: [0.85, 1],
+  rows: [0, 0.5],
+  workouts: [0.5, 0.65],
+  sessions: [0.65, 0.85],
+  units: [0.85, 0.95],
+  exercises: [0.95, 1],
 };

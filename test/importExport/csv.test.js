@@ -6,6 +6,7 @@ import {
   formatCsvField,
   unescapeFormula,
 } from '../../src/importExport/csv/formatCsv';
+import { getFields } from '../../src/importExport/csv/records';
 
 const PROPERTY_OPTIONS = { seed: 20260115, numRuns: 500 };
 const csvText = (maxLength) =>
@@ -14,8 +15,8 @@ const csvText = (maxLength) =>
 function readRecords(text, delimiter = ',', prefixFieldCount = 0) {
   const reader = createCsvReader(text, delimiter, prefixFieldCount);
   const records = [];
-  for (let fields = reader.readRecord(); fields; fields = reader.readRecord()) records.push(fields);
-  return records;
+  for (let record = reader.readRecord(); record; record = reader.readRecord()) records.push(record);
+  return records.map(getFields);
 }
 
 test.each([

@@ -82,6 +82,15 @@ describe('the limit of 100,000 sets', () => {
     expect(importLines([...fullLines, extraRow]).error.code).toBe('tooManySets');
   });
 
+  test('counts a numbered set once', () => {
+    const rows = Array.from({ length: 2000 }, (_, index) => {
+      const exercise = `Machine ${Math.floor(index / 100)}`;
+      return `2025-05-07,${exercise},60,8,${(index % 100) + 1}`;
+    });
+
+    expect(previewLines([COUNTED_HEADER, ...rows]).setCount).toBe(2000);
+  });
+
   test('counts the stored sets', () => {
     const stored = getStoredRecords(previewLines(fullLines));
 

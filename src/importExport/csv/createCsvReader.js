@@ -1,6 +1,8 @@
 const QUOTE = '"';
 const BYTE_ORDER_MARK = '\ufeff';
-const MAX_CACHED_SUFFIX_COUNT = 10_000;
+
+/** Bounds the memory that a file of distinct rows takes. */
+export const MAX_CACHED_SUFFIX_COUNT = 10_000;
 
 /** Returns a search for the next `character` that scans each part of `text` only once. */
 function createForwardSearch(text, character) {
@@ -14,22 +16,13 @@ function createForwardSearch(text, character) {
   };
 }
 
-/** For short arrays, this is faster than `concat` and allocates less than a spread. */
-function joinFields(first, second) {
-  const fields = new Array(first.length + second.length);
-  for (let index = 0; index < fields.length; index += 1) {
-    fields[index] = index < first.length ? first[index] : second[index - first.length];
-  }
-  return fields;
-}
-
 /**
  * Reads RFC 4180 text one record at a time, with any line ending. As in a spreadsheet, a quote
  * inside an unquoted field is literal and text after a closing quote belongs to the field.
  *
- * An export repeats itself. The first `prefixFieldCount` fields (date, workout, exercise) are parsed
- * only when they differ from those of the record before, and the rest (set, weight, reps) only the
- * first time that their text occurs.
+ * An export repeats itself. The prefix of `prefixFieldCount` fields (date, workout, exercise) is
+ * parsed only when it differs from that of the record before, and the suffix (set, weight, reps)
+ * only the first time that its text occurs. A repeat is the same array, so callers can cache by it.
  */
 export function createCsvReader(text, delimiter, prefixFieldCount = 0) {
   const findDelimiter = createForwardSearch(text, delimiter);
@@ -110,13 +103,13 @@ export function createCsvReader(text, delimiter, prefixFieldCount = 0) {
     return fields;
   }
 
-  /** Returns the fields of the next record, or null at the end of the text. */
+  /** Returns the next record as `{ prefix, suffix }`, or null at the end of the text. */
   function readRecord() {
     if (position >= text.length) return null;
     rowNumber += 1;
-    const fields = joinFields(readPrefix(), readSuffix());
+    const record = { prefix: readPrefix(), suffix: readSuffix() };
     if (text[lineEnd] === '\r' && text[position] === '\n') position += 1;
-    return fields;
+    return record;
   }
 
   return {
@@ -126,10 +119,4 @@ export function createCsvReader(text, delimiter, prefixFieldCount = 0) {
     getProgress: () => Math.min(1, position / text.length),
     hasUnclosedQuote: () => hasUnclosedQuote,
   };
-}
-
-const isBlankField = (field) => field.trim() === '';
-
-export function isBlankRecord(fields) {
-  return fields.every(isBlankField);
 }

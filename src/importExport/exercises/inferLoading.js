@@ -16,17 +16,27 @@ const UNIT_SET_COUNT = 9;
 // When an older odd weight fits no step, the latest sets decide alone.
 const INCREMENT_SET_COUNTS = [20, 6];
 
-/** Returns the unit of most of the latest `loadedRows` (oldest first), or undefined for none. */
-export function inferUnit(loadedRows) {
-  const latestRows = loadedRows.slice(-UNIT_SET_COUNT).reverse();
-  return findMostFrequent(latestRows.map((row) => row.unit));
+/** Returns the unit of most of the latest `loadedSets` (oldest first), or undefined for none. */
+export function inferUnit(loadedSets) {
+  const latestSets = loadedSets.slice(-UNIT_SET_COUNT).reverse();
+  return findMostFrequent(latestSets.map((set) => set.unit));
+}
+
+/** Returns up to `maxCount` weights in `unit`, newest first and without warm-ups. */
+function getLatestWeights(loadedSets, unit, maxCount) {
+  const weights = [];
+  for (let index = loadedSets.length - 1; index >= 0 && weights.length < maxCount; index -= 1) {
+    const set = loadedSets[index];
+    if (set.unit === unit && set.kind !== 'warmup') weights.push(set.weight);
+  }
+  return weights;
 }
 
 /** Returns the first step of the equipment that the recent weights lie on, or the default. */
-export function inferIncrement({ loadedRows, equipment, unit }) {
-  const rows = loadedRows.filter((row) => row.unit === unit && row.label !== 'warmup');
+export function inferIncrement({ loadedSets, equipment, unit }) {
+  const latestWeights = getLatestWeights(loadedSets, unit, Math.max(...INCREMENT_SET_COUNTS));
   for (const setCount of INCREMENT_SET_COUNTS) {
-    const weights = rows.slice(-setCount).map((row) => row.weight);
+    const weights = latestWeights.slice(0, setCount);
     const increment = INCREMENT_STEPS[equipment][unit].find((step) =>
       weights.every((weight) => roundToIncrement(weight, step) === weight),
     );

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../constants/limits';
 import { convertWeight } from '../../training/weights';
 import { MAX_FRACTION_DIGITS } from '../../utils/parseNumber';
-import { memoize } from '../collections';
+import { memoize } from '../memoize';
 
 const OTHER_UNIT = { kg: 'lb', lb: 'kg' };
 const ROUND_STEP = 0.25;
@@ -33,23 +33,23 @@ function createWeightAnalyzer(unit) {
 }
 
 /**
- * Undoes another app's unit conversion in the `rows` of one exercise, oldest first: 13.6077711 kg
+ * Undoes another app's unit conversion in the `sets` of one exercise, oldest first: 13.6077711 kg
  * becomes 30 lb. It applies only when most odd weights convert, since one may do so by chance.
  */
-export function restoreUnits(rows) {
-  if (rows.every((row) => isRoundWeight(row.weight))) return;
+export function restoreUnits(sets) {
+  if (sets.every((set) => isRoundWeight(set.weight))) return;
   const analyzers = { kg: createWeightAnalyzer('kg'), lb: createWeightAnalyzer('lb') };
-  const analyses = rows.map((row) => analyzers[row.unit](row.weight));
+  const analyses = sets.map((set) => analyzers[set.unit](set.weight));
   const oddWeights = [...new Set(analyses)].filter((analysis) => !analysis.isRound);
   const convertedCount = oddWeights.filter((analysis) => analysis.originalWeight).length;
   const hasConversions = convertedCount * 2 > oddWeights.length;
 
   // A weight that is round in both units (31.75 kg is 70 lb) follows the set before it.
   let isConverted = hasConversions;
-  rows.forEach((row, index) => {
+  sets.forEach((set, index) => {
     const { weight, isRound, originalWeight } = analyses[index];
     isConverted = hasConversions && originalWeight !== null && (!isRound || isConverted);
-    row.weight = isConverted ? originalWeight : weight;
-    if (isConverted) row.unit = OTHER_UNIT[row.unit];
+    set.weight = isConverted ? originalWeight : weight;
+    if (isConverted) set.unit = OTHER_UNIT[set.unit];
   });
 }

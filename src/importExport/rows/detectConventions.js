@@ -1,4 +1,4 @@
-import { memoize } from '../collections';
+import { memoize } from '../memoize';
 import { createQuestionResult } from '../results';
 import { parseDate } from '../values/parseDate';
 import { detectDecimalMark, parseWeight } from '../values/parseNumbers';

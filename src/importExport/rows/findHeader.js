@@ -1,6 +1,8 @@
-import { createCsvReader, isBlankRecord } from '../csv/createCsvReader';
+import { createCsvReader } from '../csv/createCsvReader';
+import { getFields, isBlankRecord } from '../csv/records';
 import { createErrorResult } from '../results';
-import { readHeader, REQUIRED_COLUMNS } from './columns';
+import { REQUIRED_COLUMNS } from './columns';
+import { readHeader } from './readHeader';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEARCHED_LENGTH = 20_000;
@@ -11,8 +13,9 @@ function findBestCandidate(text, delimiter) {
   const reader = createCsvReader(text, delimiter);
   let best = { missingColumns: REQUIRED_COLUMNS };
   let recordCount = 0;
-  for (let fields = reader.readRecord(); fields; fields = reader.readRecord()) {
-    if (isBlankRecord(fields)) continue;
+  for (let record = reader.readRecord(); record; record = reader.readRecord()) {
+    if (isBlankRecord(record)) continue;
+    const fields = getFields(record);
     const header = readHeader(fields);
     const missingColumns = REQUIRED_COLUMNS.filter((column) => !(column in header.columns));
     if (missingColumns.length < best.missingColumns.length) {

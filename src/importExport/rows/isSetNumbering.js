@@ -8,12 +8,10 @@ const MIN_LAST_NUMBER = 3;
 export function isSetNumbering(rows) {
   const numberedRows = rows.filter((row, index) => {
     const previous = rows[index - 1];
-    const isSameExercise =
-      previous?.workout === row.workout && previous.exerciseName === row.exerciseName;
-    return row.setCount === (isSameExercise ? previous.setCount + 1 : 1);
+    return row.set.setCount === (previous?.block === row.block ? previous.set.setCount + 1 : 1);
   });
   return (
     numberedRows.length >= MIN_NUMBERED_SHARE * rows.length &&
-    numberedRows.some((row) => row.setCount >= MIN_LAST_NUMBER)
+    numberedRows.some((row) => row.set.setCount >= MIN_LAST_NUMBER)
   );
 }

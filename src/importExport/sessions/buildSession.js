@@ -1,34 +1,49 @@
-import { groupBy } from '../../utils/collections';
 import { toIsoString } from '../../utils/time';
 
-function buildSets(rows, sessionExerciseId) {
-  const sets = [];
+function buildSets(fileSets, sessionExerciseId) {
   const idPrefix = `${sessionExerciseId}.`;
-  rows.forEach(({ weight, reps, unit, label, setCount }) => {
-    for (let count = 0; count < setCount; count += 1) {
-      const set = {
-        id: idPrefix + sets.length,
-        sessionExerciseId,
-        index: sets.length,
-        weight,
-        reps,
-        unit,
-        kind: label === 'extra' ? 'working' : label,
-        confirmedAt: null,
-      };
-      if (label === 'extra') set.isExtra = true;
-      sets.push(set);
-    }
+  return fileSets.map(({ weight, reps, unit, label }, index) => {
+    const set = {
+      id: idPrefix + index,
+      sessionExerciseId,
+      index,
+      weight,
+      reps,
+      unit,
+      kind: label === 'extra' ? 'working' : label,
+      confirmedAt: null,
+    };
+    if (label === 'extra') set.isExtra = true;
+    return set;
   });
-  return sets;
 }
 
-function buildSessionExercise({ sessionId, order, rows }) {
+/** Returns `[{ fileExercise, fileSets }]`. A row with a set count of 3 gives its set 3 times. */
+function groupSetsByExercise(rows, findFileExercise) {
+  const groups = new Map();
+  let previousBlock;
+  let fileSets;
+  rows.forEach(({ block, set }) => {
+    if (block !== previousBlock) {
+      const fileExercise = findFileExercise(block.exerciseName);
+      if (block.category) fileExercise.category = block.category;
+      if (!groups.has(fileExercise)) groups.set(fileExercise, { fileExercise, fileSets: [] });
+      fileSets = groups.get(fileExercise).fileSets;
+      previousBlock = block;
+    }
+    for (let count = 0; count < set.setCount; count += 1) fileSets.push(set);
+  });
+  return [...groups.values()];
+}
+
+function buildSessionExercise({ fileExercise, fileSets }, sessionId, order) {
   const id = `${sessionId}.${order}`;
+  const sets = buildSets(fileSets, id);
+  sets.forEach((set) => fileExercise.sets.push(set));
   return {
     id,
     sessionId,
-    exerciseId: rows[0].exerciseId,
+    exerciseId: fileExercise.id,
     order,
     routineItemId: null,
     substitutedFromId: null,
@@ -40,17 +55,19 @@ function buildSessionExercise({ sessionId, order, rows }) {
     reason: null,
     jumpOffered: false,
     jumpAccepted: false,
-    isReduced: rows.some((row) => row.isReduced),
+    isReduced: fileSets.some((set) => set.isReduced),
     startedAt: null,
     endedAt: null,
-    sets: buildSets(rows, id),
+    sets,
   };
 }
 
-/** Builds the Session record of a workout, with one entry for all blocks of an exercise. */
-export function buildSession(id, workout) {
+/**
+ * Builds the Session record of a workout, with one entry for all blocks of an exercise. It also adds
+ * each set to the result of `findFileExercise`, which `createExerciseIndex` describes.
+ */
+export function buildSession(id, workout, findFileExercise) {
   const { start, duration, state } = workout;
-  const rowsByExerciseId = groupBy(workout.rows, (row) => row.exerciseId);
   const session = {
     id,
     routineDayId: null,
@@ -62,8 +79,8 @@ export function buildSession(id, workout) {
     state,
     source: 'import',
     feel: workout.feel,
-    exercises: [...rowsByExerciseId.values()].map((rows, order) =>
-      buildSessionExercise({ sessionId: id, order, rows }),
+    exercises: groupSetsByExercise(workout.rows, findFileExercise).map((group, order) =>
+      buildSessionExercise(group, id, order),
     ),
   };
   if (start.isDateOnly) session.isDateOnly = true;

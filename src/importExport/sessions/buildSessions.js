@@ -1,19 +1,17 @@
 import { PROGRESS_RANGES, visitInChunks } from '../progress';
 import { buildSession } from './buildSession';
-import { excludeStoredSessions } from './excludeStoredSessions';
 import { createSessionId } from './sessionIds';
 
-const CHUNKS = { chunkSize: 100, range: PROGRESS_RANGES.records };
+const CHUNKS = { chunkSize: 100, range: PROGRESS_RANGES.sessions };
 
-/** Returns `{ fileSessions, newSessions }`, both newest first, for `workouts`, oldest first. */
-export function* buildSessions({ workouts, storedSessions }) {
+/** Returns the Session record of each of `workouts`, with ids that no stored session has. */
+export function* buildSessions({ workouts, storedSessions, findFileExercise }) {
   const takenIds = new Set(storedSessions.map((session) => session.id));
-  const fileSessions = [];
+  const sessions = [];
   yield* visitInChunks(workouts, CHUNKS, (workout) => {
     const id = createSessionId(workout, takenIds);
     takenIds.add(id);
-    fileSessions.push(buildSession(id, workout));
+    sessions.push(buildSession(id, workout, findFileExercise));
   });
-  fileSessions.reverse();
-  return { fileSessions, newSessions: excludeStoredSessions(fileSessions, storedSessions) };
+  return sessions;
 }

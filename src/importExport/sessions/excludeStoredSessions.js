@@ -1,6 +1,6 @@
 import { convertWeight } from '../../training/weights';
 import { groupBy } from '../../utils/collections';
-import { memoize } from '../collections';
+import { memoize } from '../memoize';
 import { getMatchKey } from '../names';
 import { formatStartTime } from './formatStartTime';
 import { getBaseId } from './sessionIds';

@@ -1,13 +1,13 @@
 import { isWithinLimit, LIMITS } from '../../constants/limits';
 import { ABANDON_AFTER_HOURS } from '../../constants/rules';
 import { DAY_MS, HOUR_MS } from '../../utils/time';
-import { memoize } from '../collections';
+import { memoize } from '../memoize';
 import { getMatchKey, shortenName } from '../names';
 import { PROGRESS_RANGES, visitInChunks } from '../progress';
 import { parseDuration } from '../values/parseDuration';
 import { parseFeel, parseSessionState } from '../values/parseLabels';
 
-const CHUNKS = { chunkSize: 2000, range: PROGRESS_RANGES.sessions };
+const CHUNKS = { chunkSize: 2000, range: PROGRESS_RANGES.workouts };
 
 // A later date is a typing error or a planned workout, and would become every baseline.
 const MAX_TIME_ZONE_LEAD_MS = DAY_MS;
@@ -20,12 +20,26 @@ function readDuration(cells, start, { readEnd, readDurationText }) {
   return duration > 0 && duration <= ABANDON_AFTER_HOURS * HOUR_MS ? duration : null;
 }
 
+/** Returns the `{ weight, unit }` of `set`, and a `skipReason` when they cannot be stored. */
+function readLoad(set, readWeight) {
+  const { weight, unit } = readWeight(set.weightText);
+  if (!isWithinLimit(weight, LIMITS.weight)) return { weight, skipReason: 'invalidWeight' };
+  return { weight, unit: unit ?? set.unit };
+}
+
+function addRow(workout, row) {
+  workout.unit ??= row.set.unit;
+  workout.rows.push(row);
+}
+
 /**
  * Fills in each row's weight and groups the valid rows by start time and workout name. Returns
- * `[{ start, name, nameKey, duration, feel, state, rows }]`, oldest first.
+ * `[{ start, name, nameKey, duration, feel, state, unit, rows }]`, oldest first, where `unit` is the
+ * first that a row states.
  */
 export function* groupWorkouts({ rows, conventions, skipLog, now }) {
   const { readStart, readEnd, readWeight } = conventions;
+  const latestStart = now + MAX_TIME_ZONE_LEAD_MS;
   const workouts = new Map();
   const readNameKey = memoize((name) => getMatchKey(shortenName(name)));
   const readFeel = memoize(parseFeel);
@@ -45,6 +59,7 @@ export function* groupWorkouts({ rows, conventions, skipLog, now }) {
         duration: readDuration(cells, start, { readEnd, readDurationText }),
         feel: readFeel(cells.feelText),
         state: readState(cells.stateText),
+        unit: null,
         rows: [],
       });
     }
@@ -52,19 +67,13 @@ export function* groupWorkouts({ rows, conventions, skipLog, now }) {
   });
 
   yield* visitInChunks(rows, CHUNKS, (row) => {
-    const workout = findWorkout(row.workout);
-    const { weight, unit } = readWeight(row.weightText);
-    if (!workout) {
-      skipLog.add('invalidDate', row.rowNumber);
-    } else if (workout.start.timestamp > now + MAX_TIME_ZONE_LEAD_MS) {
-      skipLog.add('futureDate', row.rowNumber);
-    } else if (!isWithinLimit(weight, LIMITS.weight)) {
-      skipLog.add('invalidWeight', row.rowNumber);
-    } else {
-      row.weight = weight;
-      row.unit = unit ?? row.unit;
-      workout.rows.push(row);
-    }
+    const { rowNumber, block, set } = row;
+    if (set.weight === null) Object.assign(set, readLoad(set, readWeight));
+    const workout = findWorkout(block.workout);
+    if (!workout) skipLog.add('invalidDate', rowNumber);
+    else if (workout.start.timestamp > latestStart) skipLog.add('futureDate', rowNumber);
+    else if (set.skipReason) skipLog.add(set.skipReason, rowNumber);
+    else addRow(workout, row);
   });
 
   return [...workouts.values()]
