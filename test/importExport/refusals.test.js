@@ -52,9 +52,8 @@ test.each([
   ['invalidWeight', '2025-05-07,Squat,#REF!,8'],
   ['invalidDate', '2025-02-30,Squat,60,8'],
   ['invalidDate', '2025-05-07 25:00,Squat,60,8'],
-  ['invalidDate', ',Squat,60,8'],
   ['futureDate', '2052-05-07,Squat,60,8'],
-  ['noExerciseName', '2025-05-07, ,60,8'],
+  ['noExerciseName', '2025-05-08, ,60,8'],
   ['extraCells', '2025-05-07,Squat,62,5,8'],
 ])('skips as %s the row %s', (reason, row) => {
   const preview = previewLines([SHEET_HEADER, VALID_ROW, row]);

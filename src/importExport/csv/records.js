@@ -1,6 +1,8 @@
 // A record is `{ prefix, suffix }`: its leading fields and the rest. Records share these arrays.
 
+/** Returns '' for an `index` that is undefined or past the end of the record. */
 export function getField({ prefix, suffix }, index) {
+  if (index === undefined) return '';
   return (index < prefix.length ? prefix[index] : suffix[index - prefix.length]) ?? '';
 }
 

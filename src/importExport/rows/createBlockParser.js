@@ -12,7 +12,6 @@ export function createBlockParser({ source, columns }) {
   const parseName = memoize((cell) =>
     source === 'setlight' ? unescapeFormula(cleanName(cell)) : cleanName(cell),
   );
-  const readCell = (record, column) => (column in columns ? getField(record, columns[column]) : '');
   const dateTexts = new Set();
   let previousCells = {};
   let block = null;
@@ -22,10 +21,10 @@ export function createBlockParser({ source, columns }) {
     return {
       dateText: keyCells.date,
       name: parseName(keyCells.workout),
-      endText: readCell(record, 'endTime'),
-      durationText: readCell(record, 'duration'),
-      feelText: readCell(record, 'feel'),
-      stateText: readCell(record, 'state'),
+      endText: getField(record, columns.endTime),
+      durationText: getField(record, columns.duration),
+      feelText: getField(record, columns.feel),
+      stateText: getField(record, columns.state),
     };
   }
 
@@ -37,7 +36,7 @@ export function createBlockParser({ source, columns }) {
     block = {
       workout: isSameWorkout ? block.workout : parseWorkout(keyCells, record),
       exerciseName: parseName(keyCells.exercise),
-      category: readCell(record, 'category'),
+      category: getField(record, columns.category),
     };
     return block;
   }

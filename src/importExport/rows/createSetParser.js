@@ -3,7 +3,7 @@ import { MAX_CACHED_SUFFIX_COUNT } from '../csv/createCsvReader';
 import { isBlankField } from '../csv/records';
 import { memoize } from '../memoize';
 import { parseBoolean, parseSetLabel } from '../values/parseLabels';
-import { parseDecimal, parseReps, parseUnit } from '../values/parseNumbers';
+import { parseDecimal, parseReps, parseStatedUnit } from '../values/parseNumbers';
 
 const SET_COUNT_LIMIT = { min: 1, max: 100 };
 
@@ -49,10 +49,18 @@ export function createSetParser(header, prefixFieldCount) {
   const readSetCount = createCellReader('setCount', (cell) =>
     isBlankField(cell) ? 1 : parseDecimal(cell),
   );
-  const readUnit = createCellReader('unit', memoize(parseUnit));
+  const readUnit = createCellReader('unit', memoize(parseStatedUnit));
   const readWeightText = createCellReader('weight');
   const readOtherWeightText = createCellReader('otherWeight');
   const weightTexts = new Set();
+
+  function readLoad(suffix) {
+    const weightText = readWeightText(suffix);
+    if (!('otherWeight' in columns)) return { weightText, unit: readUnit(suffix) ?? header.unit };
+    // A sheet with a kg and a lb column may fill only one of them in each row.
+    if (/[1-9]/.test(weightText)) return { weightText, unit: header.unit ?? readUnit(suffix) };
+    return { weightText: readOtherWeightText(suffix), unit: header.otherUnit };
+  }
 
   function parseSet(suffix) {
     const label = readLabel(suffix);
@@ -69,9 +77,7 @@ export function createSetParser(header, prefixFieldCount) {
       return { skipReason: 'invalidSetCount' };
     }
 
-    // A sheet with a kg and a lb column may fill only one of them in each row.
-    const isOtherWeight = 'otherWeight' in columns && !/[1-9]/.test(readWeightText(suffix));
-    const weightText = isOtherWeight ? readOtherWeightText(suffix) : readWeightText(suffix);
+    const { weightText, unit } = readLoad(suffix);
     weightTexts.add(weightText);
     return {
       isIgnored: false,
@@ -82,7 +88,7 @@ export function createSetParser(header, prefixFieldCount) {
       reps,
       weightText,
       weight: null,
-      unit: readUnit(suffix) ?? (isOtherWeight ? header.otherUnit : header.unit),
+      unit,
     };
   }
 

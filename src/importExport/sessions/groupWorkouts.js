@@ -1,9 +1,9 @@
-import { isWithinLimit, LIMITS } from '../../constants/limits';
 import { ABANDON_AFTER_HOURS } from '../../constants/rules';
 import { DAY_MS, HOUR_MS } from '../../utils/time';
 import { memoize } from '../memoize';
 import { getMatchKey, shortenName } from '../names';
 import { PROGRESS_RANGES, visitInChunks } from '../progress';
+import { createLoadResolver } from '../rows/createLoadResolver';
 import { parseDuration } from '../values/parseDuration';
 import { parseFeel, parseSessionState } from '../values/parseLabels';
 
@@ -20,13 +20,6 @@ function readDuration(cells, start, { readEnd, readDurationText }) {
   return duration > 0 && duration <= ABANDON_AFTER_HOURS * HOUR_MS ? duration : null;
 }
 
-/** Returns the `{ weight, unit }` of `set`, and a `skipReason` when they cannot be stored. */
-function readLoad(set, readWeight) {
-  const { weight, unit } = readWeight(set.weightText);
-  if (!isWithinLimit(weight, LIMITS.weight)) return { weight, skipReason: 'invalidWeight' };
-  return { weight, unit: unit ?? set.unit };
-}
-
 function addRow(workout, row) {
   workout.unit ??= row.set.unit;
   workout.rows.push(row);
@@ -40,6 +33,7 @@ function addRow(workout, row) {
 export function* groupWorkouts({ rows, conventions, skipLog, now }) {
   const { readStart, readEnd, readWeight } = conventions;
   const latestStart = now + MAX_TIME_ZONE_LEAD_MS;
+  const resolveLoad = createLoadResolver(readWeight);
   const workouts = new Map();
   const readNameKey = memoize((name) => getMatchKey(shortenName(name)));
   const readFeel = memoize(parseFeel);
@@ -67,12 +61,12 @@ export function* groupWorkouts({ rows, conventions, skipLog, now }) {
   });
 
   yield* visitInChunks(rows, CHUNKS, (row) => {
-    const { rowNumber, block, set } = row;
-    if (set.weight === null) Object.assign(set, readLoad(set, readWeight));
+    const { rowNumber, block } = row;
+    const loadFault = resolveLoad(row);
     const workout = findWorkout(block.workout);
     if (!workout) skipLog.add('invalidDate', rowNumber);
     else if (workout.start.timestamp > latestStart) skipLog.add('futureDate', rowNumber);
-    else if (set.skipReason) skipLog.add(set.skipReason, rowNumber);
+    else if (loadFault) skipLog.add(loadFault.skipReason, rowNumber);
     else addRow(workout, row);
   });
 

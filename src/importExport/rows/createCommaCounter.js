@@ -1,0 +1,57 @@
+import { isBlankField } from '../csv/records';
+import { memoize } from '../memoize';
+import {
+  isWeight,
+  parseReps,
+  parseStatedUnit,
+  parseUnit,
+  UNKNOWN_UNIT,
+} from '../values/parseNumbers';
+
+const MAX_COMMA_COUNT = 10;
+
+// What FitNotes writes in each column, in its order. A cell from another column fails the check.
+const CELL_CHECKS = {
+  date: (cell) => /\d/.test(cell),
+  category: (cell) => !isWeight(cell) && !parseUnit(cell),
+  weight: isWeight,
+  unit: (cell) => parseStatedUnit(cell) !== UNKNOWN_UNIT,
+  reps: (cell) => !Number.isNaN(parseReps(cell)),
+};
+
+/**
+ * Returns a function from the `fields` of a FitNotes row to the number of commas in its exercise
+ * name, or to undefined when no number puts every cell in its column. The surplus of fields only
+ * breaks ties, because a spreadsheet adds or drops empty cells at the end of a row.
+ */
+export function createCommaCounter({ columns, width }) {
+  const checks = Object.entries(CELL_CHECKS)
+    .filter(([column]) => column in columns)
+    .map(([column, isValid]) => ({ index: columns[column], isValid: memoize(isValid) }));
+  const isReordered = checks.some(({ index }, order) => index < checks[order - 1]?.index);
+
+  function listCandidates(fields) {
+    const candidates = [];
+    for (let commaCount = 0; commaCount <= MAX_COMMA_COUNT; commaCount += 1) {
+      if (isBlankField(fields[columns.exercise + commaCount] ?? '')) break;
+      const readCell = (index) => fields[index + (index > columns.exercise ? commaCount : 0)] ?? '';
+      if (!checks.every(({ index, isValid }) => isValid(readCell(index)))) continue;
+      candidates.push({
+        commaCount,
+        isComplete: !checks.some(({ index }) => isBlankField(readCell(index))),
+        hasReps: !isBlankField(readCell(columns.reps)),
+      });
+    }
+    return candidates;
+  }
+
+  return (fields) => {
+    const getDistance = ({ commaCount }) => Math.abs(fields.length - width - commaCount);
+    const candidates = listCandidates(fields).sort((a, b) => getDistance(a) - getDistance(b));
+    const completeCandidate = candidates.find(({ isComplete }) => isComplete);
+    if (completeCandidate) return completeCandidate.commaCount;
+    // In columns that were moved after the name was split, a set with blank cells fits by chance.
+    if (isReordered) return candidates.find(({ hasReps }) => !hasReps)?.commaCount;
+    return isWeight(fields[columns.weight] ?? '') ? 0 : candidates[0]?.commaCount;
+  };
+}

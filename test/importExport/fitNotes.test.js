@@ -1,0 +1,67 @@
+import * as fc from 'fast-check';
+
+import { describeSets, importLines, previewLines } from './support/csvFixtures';
+
+const HEADER = 'Date,Exercise,Category,Weight,Weight Unit,Reps,Distance,Distance Unit,Time';
+const SQUAT_ROW = '2025-05-25,Squat,Legs,60.0,kgs,5,,,';
+
+const getNames = (preview) => preview.newExercises.map((exercise) => exercise.name);
+
+test.each([
+  ['as exported', HEADER, '2025-05-25,Row (Wide, Slow, Paused),Back,40.0,kgs,8,,,'],
+  ['with a padded header', `${HEADER},,`, '2025-05-25,Row (Wide, Slow, Paused),Back,40.0,kgs,8,,,'],
+  ['without the last empty cells', HEADER, '2025-05-25,Row (Wide, Slow, Paused),Back,40.0,kgs,8,'],
+  [
+    'before a comment with commas',
+    `${HEADER},Comment`,
+    '2025-05-25,Row (Wide, Slow, Paused),Back,40.0,kgs,8,,,,sore, tired',
+  ],
+])('rejoins a name with unquoted commas %s', (_name, header, row) => {
+  const preview = previewLines([header, row]);
+
+  expect(getNames(preview)).toEqual(['Row (Wide, Slow, Paused)']);
+  expect(describeSets(preview)).toEqual(['40kg×8']);
+});
+
+test('rejoins the name of a set that has only reps', () => {
+  const preview = previewLines([HEADER, SQUAT_ROW, '2025-05-25,Dip, Rings,Chest,,,8,,,']);
+
+  expect(getNames(preview)).toEqual(['Squat', 'Dip, Rings']);
+});
+
+test('reads unquoted names like quoted ones in any order of columns', () => {
+  const table = [
+    HEADER.split(','),
+    SQUAT_ROW.split(','),
+    ['2025-05-25', 'Row (Wide, Slow)', 'Back', '40.0', 'kgs', '8', '', '', ''],
+    ['2025-05-25', 'Press, 30, 45', 'Chest', '20.0', 'lbs', '10', '', '', ''],
+    ['2025-05-25', 'Run, easy', 'Cardio', '', '', '', '5.0', 'km', '0:30:00'],
+  ];
+  const expected = importLines(table.map((cells) => cells.map((cell) => `"${cell}"`).join()));
+  const columnOrders = fc.shuffledSubarray([...table[0].keys()], { minLength: table[0].length });
+
+  fc.assert(
+    fc.property(columnOrders, fc.constantFrom('', ',,'), (order, padding) => {
+      const lines = table.map((cells) => order.map((index) => cells[index]).join() + padding);
+
+      expect(importLines(lines)).toEqual(expected);
+    }),
+    { seed: 20260115, numRuns: 200 },
+  );
+});
+
+test('skips a split name whose cells were then moved with their columns', () => {
+  const preview = previewLines([
+    'Date,Exercise,Reps,Weight,Weight Unit,Category,Distance,Distance Unit,Time',
+    '2025-05-25,Squat,5,60.0,kgs,Legs,,,',
+    '2025-05-25,Row (Wide,kgs,Back,40.0, Slow),8,,',
+  ]);
+
+  expect(preview.skippedRows).toEqual([{ reason: 'splitName', count: 1, rowNumbers: [3] }]);
+});
+
+test('names the bad cell of a padded row that has no split name', () => {
+  const preview = previewLines([HEADER, SQUAT_ROW, '2025-05-25,Squat,Legs,60.0,kgs,many,,,,,']);
+
+  expect(preview.skippedRows).toMatchObject([{ reason: 'invalidReps' }]);
+});
