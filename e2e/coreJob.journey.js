@@ -1,6 +1,7 @@
 import { DAY_MS } from '../src/utils/time';
+import { fillField, tapControl, waitForText } from './support/controls';
 import { callDevControl } from './support/devControls';
-import { checkInAndStart, fillField, tapControl, waitForText } from './support/sessionSteps';
+import { checkInAndStart } from './support/sessionSteps';
 import { testJourney } from './support/testJourney';
 
 async function enterRoutine(page) {

@@ -1,24 +1,22 @@
 import { buildData, buildSession } from '../test/support/builders';
+import { tapControl } from './support/controls';
 import { testJourney } from './support/testJourney';
-
-const tapButton = (page, name) => page.getByRole('button', { name }).tap();
-const tapTab = (page, name) => page.getByRole('tab', { name }).tap();
 
 async function openBenchProgress(page) {
   await page.getByRole('radio', { name: 'Exercises' }).tap();
-  await tapButton(page, /^Bench Press/);
+  await tapControl(page, /^Bench Press/);
 }
 
 testJourney('a past set corrected to 60 kg fixes the graph and the plan', async ({ openApp }) => {
   const sessions = [buildSession({ date: '2027-01-07', sets: '600×10 60×10,10' })];
   const page = await openApp({ data: buildData({ sessions }) });
 
-  await tapTab(page, 'History');
-  await tapButton(page, /^Thursday,? 7 January/);
-  await tapButton(page, 'Edit Bench Press, Set 1, 600 kg × 10');
+  await tapControl(page, 'History', 'tab');
+  await tapControl(page, /^Thursday,? 7 January/);
+  await tapControl(page, 'Edit Bench Press, Set 1, 600 kg × 10');
   await page.getByRole('textbox', { name: /^Weight/ }).fill('60');
-  await tapButton(page, 'Save');
-  await tapButton(page, /view progress$/);
+  await tapControl(page, 'Save');
+  await tapControl(page, /view progress$/);
 
   await page.getByRole('img', { name: /1 session: 60 kg × 10 on 7 Jan/ }).waitFor();
   await page.reload();
@@ -32,7 +30,7 @@ testJourney('a tap and a drag on the graph read its points', async ({ openApp })
     buildSession({ date: '2027-01-07', sets: '60×8' }),
   ];
   const page = await openApp({ data: buildData({ sessions }) });
-  await tapTab(page, 'History');
+  await tapControl(page, 'History', 'tab');
   await openBenchProgress(page);
   const chart = page.getByRole('img', { name: /^Top set graph/ });
 
@@ -51,10 +49,10 @@ testJourney('a session at 00:55 in Madrid shows on its local date', async ({ ope
   const sessions = [buildSession({ date: '2027-01-01', startedAt: '2026-12-31T23:55:00Z' })];
   const page = await openApp({ data: buildData({ sessions }), timezone: 'Europe/Madrid' });
 
-  await tapTab(page, 'History');
+  await tapControl(page, 'History', 'tab');
   await page.getByRole('button', { name: /^Upper A, Fri,? 1 Jan/ }).waitFor();
-  await tapButton(page, /^Friday,? 1 January/);
+  await tapControl(page, /^Friday,? 1 January/);
   await page.getByText(/1 Jan · 0:55/).waitFor();
-  await tapButton(page, /view progress$/);
+  await tapControl(page, /view progress$/);
   await page.getByText('Top set · 1 Jan').waitFor();
 });

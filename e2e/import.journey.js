@@ -2,20 +2,17 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 
 import { chooseImportFile, SAMPLE_FILE_PATH } from './support/chooseImportFile';
+import { getButton, openTab, tapControl, waitForText } from './support/controls';
 import { createTranslator } from './support/createTranslator';
 import { testJourney } from './support/testJourney';
 
 const t = createTranslator('en');
 
-const tapButton = (page, key, options) =>
-  page.getByRole('button', { name: t(key), ...options }).tap();
-const openSettings = (page) => page.getByRole('tab', { name: t('common.tab.settings') }).tap();
-
 async function downloadBackup(page) {
-  await openSettings(page);
-  await tapButton(page, 'settings.export.title');
+  await openTab({ page, t }, 'settings');
+  await getButton(page, t('settings.export.title')).tap();
   const downloadPromise = page.waitForEvent('download');
-  await tapButton(page, 'settings.export.json.title');
+  await getButton(page, t('settings.export.json.title')).tap();
   return (await downloadPromise).path();
 }
 
@@ -28,25 +25,25 @@ testJourney('an import leads from the empty Today to a jump banner', async ({ op
   const page = await openApp({ data: {} });
 
   await chooseImportFile({ page, t }, SAMPLE_FILE_PATH);
-  await tapButton(page, 'import.preview.import', { exact: true });
-  await tapButton(page, 'import.result.openToday');
-  await tapButton(page, 'today.skipLabel');
-  await tapButton(page, 'today.start');
+  await tapControl(page, t('import.preview.import'));
+  await getButton(page, t('import.result.openToday')).tap();
+  await getButton(page, t('today.skipLabel')).tap();
+  await getButton(page, t('today.start')).tap();
 
   const bannerTitle = t('reason.offer.load', { weight: '62.5 kg' });
-  await page.getByText(bannerTitle, { exact: true }).filter({ visible: true }).waitFor();
+  await waitForText(page, bannerTitle);
 });
 
 testJourney('a backup brings every record back after Delete all data', async ({ openApp }) => {
   const page = await openApp({ demoHistory: { monthCount: 3 } });
   const backupPath = await downloadBackup(page);
-  await tapButton(page, 'settings.delete.title');
+  await getButton(page, t('settings.delete.title')).tap();
   await page.getByLabel(t('settings.delete.prompt', { word: 'DELETE' })).fill('DELETE');
-  await tapButton(page, 'settings.delete.confirm');
-  await tapButton(page, 'onboarding.accept');
+  await getButton(page, t('settings.delete.confirm')).tap();
+  await getButton(page, t('onboarding.accept')).tap();
 
   await chooseImportFile({ page, t }, backupPath);
-  await tapButton(page, 'import.preview.restore');
+  await getButton(page, t('import.preview.restore')).tap();
   await page.getByText(t('import.result.backup')).waitFor();
   await page.reload();
 

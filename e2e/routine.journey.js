@@ -1,7 +1,7 @@
 import { createDemoRoutine } from '../dev/demoRoutine';
+import { fillField, getButton, openTab, tapControl, waitForText } from './support/controls';
 import { createTranslator } from './support/createTranslator';
-import { dragBy, getButton, openRoutineTab } from './support/routineSteps';
-import { fillField, tapControl, waitForText } from './support/sessionSteps';
+import { dragBy } from './support/dragBy';
 import { testJourney } from './support/testJourney';
 
 const t = createTranslator('en');
@@ -56,14 +56,14 @@ testJourney('a routine is built, reordered by dragging and bulk-edited', async (
   await waitForText(page, '3 exercises changed');
 
   await page.reload();
-  await openRoutineTab({ page, t });
+  await openTab({ page, t }, 'routine');
   await getButton(page, '4 × 8–12 · 2:00 rest').nth(2).waitFor();
   await waitForOrder(page, ['Overhead Press', 'Yoke Carry', 'Bench Press']);
 });
 
 testJourney('a swipe removes an exercise and Undo puts it back', async ({ openApp }) => {
   const page = await openApp({ data: DEMO_ROUTINE });
-  await openRoutineTab({ page, t });
+  await openTab({ page, t }, 'routine');
 
   await dragBy(getButton(page, /^Barbell Row,/), { deltaX: -150 });
   await waitForText(page, '4 days · 18 exercises');
@@ -74,7 +74,7 @@ testJourney('a swipe removes an exercise and Undo puts it back', async ({ openAp
 
 testJourney('an exercise moved in its editor is drawn at its new index', async ({ openApp }) => {
   const page = await openApp({ data: DEMO_ROUTINE });
-  await openRoutineTab({ page, t });
+  await openTab({ page, t }, 'routine');
 
   await getButton(page, /^Bench Press,/).tap();
   await tapControl(page, 'Move down');
@@ -85,7 +85,7 @@ testJourney('an exercise moved in its editor is drawn at its new index', async (
 
 testJourney('days are reordered by dragging', async ({ openApp }) => {
   const page = await openApp({ data: DEMO_ROUTINE });
-  await openRoutineTab({ page, t });
+  await openTab({ page, t }, 'routine');
   await tapControl(page, 'Options for Upper A');
   await tapControl(page, t('routine.day.reorder'));
 

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 
 import { buildTwoExerciseData } from '../test/support/builders';
+import { tapControl, waitForText } from './support/controls';
 import { callDevControl } from './support/devControls';
 import { VIEWPORTS } from './support/openAppPage';
-import { checkInAndStart, tapControl, waitForText } from './support/sessionSteps';
+import { checkInAndStart } from './support/sessionSteps';
 import { testJourney } from './support/testJourney';
 
 const SCROLL_DURATION_MS = 600;

@@ -3,18 +3,16 @@ import { readFile } from 'node:fs/promises';
 
 import { parseBackup } from '../src/importExport/backup/parseBackup';
 import { DAY_MS } from '../src/utils/time';
+import { getButton, openTab } from './support/controls';
 import { createTranslator } from './support/createTranslator';
 import { callDevControl } from './support/devControls';
 import { testJourney } from './support/testJourney';
 
 const t = createTranslator('en');
 
-const openSettings = (page) => page.getByRole('tab', { name: t('common.tab.settings') }).tap();
-const tapButton = (page, key) => page.getByRole('button', { name: t(key) }).tap();
-
 testJourney('a check-in reminder fires at its time and opens the check-in', async ({ openApp }) => {
   const page = await openApp({ demoHistory: { monthCount: 1 } });
-  await openSettings(page);
+  await openTab({ page, t }, 'settings');
   await page.getByRole('switch', { name: t('settings.reminders.checkInReminder.label') }).tap();
   const timeField = page.getByLabel(t('settings.reminders.checkInReminder.timeLabel'));
   await timeField.tap();
@@ -35,8 +33,8 @@ testJourney('a check-in reminder fires at its time and opens the check-in', asyn
 testJourney('a new language survives a relaunch', async ({ openApp }) => {
   const page = await openApp({ data: {} });
   const todayTab = page.getByRole('tab', { name: createTranslator('es')('common.tab.today') });
-  await openSettings(page);
-  await tapButton(page, 'settings.language');
+  await openTab({ page, t }, 'settings');
+  await getButton(page, t('settings.language')).tap();
   await page.getByRole('radio', { name: t('common.language.es') }).tap();
   await todayTab.waitFor();
 
@@ -47,14 +45,14 @@ testJourney('a new language survives a relaunch', async ({ openApp }) => {
 
 testJourney('Delete all data offers a backup, then returns to onboarding', async ({ openApp }) => {
   const page = await openApp({ demoHistory: { monthCount: 1 } });
-  await openSettings(page);
-  await tapButton(page, 'settings.delete.title');
+  await openTab({ page, t }, 'settings');
+  await getButton(page, t('settings.delete.title')).tap();
 
   const downloadPromise = page.waitForEvent('download');
-  await tapButton(page, 'settings.delete.exportFirst');
+  await getButton(page, t('settings.delete.exportFirst')).tap();
   const { backup } = parseBackup(await readFile(await (await downloadPromise).path(), 'utf8'));
   await page.getByLabel(t('settings.delete.prompt', { word: 'DELETE' })).fill('DELETE');
-  await tapButton(page, 'settings.delete.confirm');
+  await getButton(page, t('settings.delete.confirm')).tap();
 
   await page.getByRole('button', { name: t('onboarding.accept') }).waitFor();
   assert.equal(backup.data.sessions.length, 20);

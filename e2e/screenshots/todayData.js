@@ -1,8 +1,8 @@
-// Store data for the scenes of Today, the check-in, the rules and the summary.
+// Store data for the scenes of Today, the check-in and the summary.
 
 import { createDemoRoutine } from '../../dev/demoRoutine';
-import { buildCheckIn, buildSession } from '../../test/support/builders';
 import { toIsoString } from '../../src/utils/time';
+import { buildCheckIn, buildSession } from '../../test/support/builders';
 
 const TODAY = '2027-01-11';
 
@@ -15,7 +15,7 @@ export const LAST_SETS = {
   lateralRaise: '8×13,13,13',
 };
 
-/** A session of `day` with `setsByExerciseId`. `fields` go to each of its exercises. */
+/** A session of `day` with `setsByExerciseId`. `fields` maps an exercise id to its overrides. */
 function buildDaySession(day, { setsByExerciseId, fields = {}, ...overrides }) {
   const exercises = day.items.map((item) => ({
     exerciseId: item.exerciseId,
@@ -61,15 +61,4 @@ export function createTodayData({
     const checkIns = [...earlierCheckIns.map(buildCheckIn), todayCheckIn];
     return { ...routine, sessions: sessions.filter(Boolean), checkIns: checkIns.filter(Boolean) };
   };
-}
-
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Clicks the button whose label starts with the name of the demo exercise `exerciseId`. */
-export function clickExercise(page, exerciseId, language) {
-  const { exercises } = createDemoRoutine({ language, createdAt: '' });
-  const { name } = exercises.find(({ id }) => id === exerciseId);
-  return page.getByRole('button', { name: `${name}. ` }).click();
 }

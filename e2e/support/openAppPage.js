@@ -26,10 +26,10 @@ const NAVIGATION_TIMEOUT_MS = 180_000;
  */
 export async function openAppPage({ browser, url, problems }, options = {}) {
   const { language = 'en', theme = 'dark', viewport = VIEWPORTS.regular } = options;
-  const { timezone = 'UTC', locale = LOCALES[language], deviceScaleFactor = 1 } = options;
+  const { timezone = 'UTC', deviceScaleFactor = 1 } = options;
   const context = await browser.newContext({
     viewport,
-    locale,
+    locale: LOCALES[language],
     deviceScaleFactor,
     timezoneId: timezone,
     colorScheme: theme,

@@ -1,13 +1,11 @@
+import { getButton, openTab } from '../../support/controls';
 import { buildSeries, buildVariedData, listThousandEntries, listWeekly } from '../historyData';
 
 const demoHistory = { monthCount: 5 };
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
-const tapButton = (page, name) => page.getByRole('button', { name }).first().tap();
-
-function openHistory({ page, t }) {
-  return page.getByRole('tab', { name: t('common.tab.history') }).tap();
-}
+const tapFirstButton = (page, name) => getButton(page, name).first().tap();
+const openHistory = (context) => openTab(context, 'history');
 
 async function openExercises({ page, t }) {
   await openHistory({ page, t });
@@ -18,7 +16,7 @@ async function openExercises({ page, t }) {
 function createTapSteps(listNames) {
   return async ({ page, t }) => {
     await openHistory({ page, t });
-    for (const name of listNames(t)) await tapButton(page, name);
+    for (const name of listNames(t)) await tapFirstButton(page, name);
   };
 }
 
@@ -33,7 +31,7 @@ function createScrolledScene(name, buttonName) {
 function createProgressSteps(range) {
   return async ({ page, t }) => {
     await openExercises({ page, t });
-    await tapButton(page, /×|reps/);
+    await tapFirstButton(page, /×|reps/);
     if (!range) return;
     await page.getByRole('radio', { name: t(`history.progress.rangeName.${range}`) }).tap();
   };
@@ -70,7 +68,7 @@ export const scenes = [
     demoHistory: { monthCount: 30 },
     async runSteps({ page, t }) {
       await openHistory({ page, t });
-      await tapButton(page, t('history.calendar.changeMonth', { month: '' }));
+      await tapFirstButton(page, t('history.calendar.changeMonth', { month: '' }));
       await page.getByRole('radio', { name: '2024' }).tap();
     },
   },

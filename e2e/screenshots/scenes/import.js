@@ -7,11 +7,12 @@ import { exportCsv } from '../../../src/importExport/exportCsv';
 import { importCsv } from '../../../src/importExport/importCsv';
 import { toIsoString } from '../../../src/utils/time';
 import { chooseImportFile, SAMPLE_FILE_PATH } from '../../support/chooseImportFile';
+import { getButton, openTab } from '../../support/controls';
 import { callDevControl } from '../../support/devControls';
 import { DEFAULT_NOW } from '../../support/openAppPage';
 
 const SAMPLE_TEXT = readFileSync(SAMPLE_FILE_PATH, 'utf8');
-const UNTIDY_TEXT = `${SAMPLE_TEXT}${[
+const IRREGULAR_TEXT = `${SAMPLE_TEXT}${[
   '2025-09-06 10:00:00,Extra,40m,The blue one by the window (second floor),1,35,12',
   '2025-09-06 10:00:00,Extra,40m,Big Bertha,1,80,10',
   '2025-09-13 10:00:00,Extra,40m,Big Bertha,1,85,10',
@@ -31,39 +32,36 @@ function buildImportedData({ now }) {
   return { exercises: newExercises, sessions };
 }
 
-const tapButton =
-  (key, params) =>
-  ({ page, t }) =>
-    page
-      .getByRole('button', { name: t(key, params) })
-      .last()
-      .tap();
-const waitForText =
-  (key, params) =>
-  ({ page, t }) =>
-    page.getByText(t(key, params)).last().waitFor();
-const scrollToEnd = async ({ page }) => {
+function createTapStep(key, params) {
+  return ({ page, t }) => getButton(page, t(key, params)).last().tap();
+}
+
+function createWaitStep(key) {
+  return ({ page, t }) => page.getByText(t(key)).last().waitFor();
+}
+
+async function scrollToEnd({ page }) {
   await page.mouse.move(160, 250);
   await page.mouse.wheel(0, 2000);
-};
+}
 
 /** `content` is the file's text, or a function from the language to it. */
-function pickFile(content, name = 'workouts.csv') {
+function createPickStep(content, name = 'workouts.csv') {
   return async (context) => {
     const { page, t, language } = context;
     const text = typeof content === 'function' ? content(language) : content;
-    await page.getByRole('tab', { name: t('common.tab.settings') }).tap();
+    await openTab(context, 'settings');
     await page.getByText(t('settings.data.title'), { exact: true }).waitFor();
     await chooseImportFile(context, { name, mimeType: 'text/plain', buffer: Buffer.from(text) });
   };
 }
 
-const pickBackup = pickFile(buildBackupText, 'setlight-backup-2027-01-11.json');
-const waitForPreview = waitForText('import.chooseAnotherFile');
-const previewSteps = [pickFile(UNTIDY_TEXT), waitForPreview];
-const applySteps = [tapButton('import.preview.import'), waitForText('import.result.title')];
+const pickBackup = createPickStep(buildBackupText, 'setlight-backup-2027-01-11.json');
+const waitForPreview = createWaitStep('import.chooseAnotherFile');
+const previewSteps = [createPickStep(IRREGULAR_TEXT), waitForPreview];
+const applySteps = [createTapStep('import.preview.import'), createWaitStep('import.result.title')];
 const resultSteps = [...previewSteps, ...applySteps];
-const reviewSteps = [...resultSteps, tapButton('import.review.count', { count: 2 })];
+const reviewSteps = [...resultSteps, createTapStep('import.review.count', { count: 2 })];
 
 /** Holds the progress on screen: past 30%, the timer of the next slice never runs. */
 async function pauseProgress({ page }) {
@@ -77,7 +75,7 @@ async function pauseProgress({ page }) {
   });
 }
 
-async function settleFirstExercise({ page, t }) {
+async function reviewFirstExercise({ page, t }) {
   await page
     .getByRole('button', { name: /^(Big Bertha|The blue)/ })
     .first()
@@ -89,34 +87,41 @@ async function settleFirstExercise({ page, t }) {
 const buildLargeCsv = () => exportCsv(generateDemoHistory({ now: DEFAULT_NOW, setCount: 50_000 }));
 
 export const scenes = [
-  { name: 'start', steps: [tapButton('import.title')] },
+  { name: 'start', steps: [createTapStep('import.title')] },
   {
     name: 'progress',
-    steps: [pauseProgress, pickFile(buildLargeCsv), waitForText('import.progress.reading.title')],
+    steps: [
+      pauseProgress,
+      createPickStep(buildLargeCsv),
+      createWaitStep('import.progress.reading.title'),
+    ],
   },
-  { name: 'question-date', steps: [pickFile(AMBIGUOUS_TEXT)] },
+  { name: 'question-date', steps: [createPickStep(AMBIGUOUS_TEXT)] },
   {
     name: 'question-unit',
-    steps: [pickFile(AMBIGUOUS_TEXT), tapButton('import.question.dateOrder.dayFirst')],
+    steps: [createPickStep(AMBIGUOUS_TEXT), createTapStep('import.question.dateOrder.dayFirst')],
   },
-  { name: 'error-columns', steps: [pickFile('Date,Exercise\n2025-09-03,Squat')] },
-  { name: 'error-no-sets', steps: [pickFile('Date,Exercise,Weight,Reps\n2025-09-03,Run,0,0')] },
-  { name: 'error-backup', steps: [pickFile('{"app":"setlight","formatVers', 'backup.json')] },
+  { name: 'error-columns', steps: [createPickStep('Date,Exercise\n2025-09-03,Squat')] },
+  {
+    name: 'error-no-sets',
+    steps: [createPickStep('Date,Exercise,Weight,Reps\n2025-09-03,Run,0,0')],
+  },
+  { name: 'error-backup', steps: [createPickStep('{"app":"setlight","formatVers', 'backup.json')] },
   { name: 'preview', steps: previewSteps },
   { name: 'preview-end', data: buildImportedData, steps: [...previewSteps, scrollToEnd] },
   {
     name: 'preview-exercises',
-    steps: [...previewSteps, tapButton('import.exercises.newExercises.title')],
+    steps: [...previewSteps, createTapStep('import.exercises.newExercises.title')],
   },
   {
     name: 'preview-nothing-new',
     data: buildImportedData,
-    steps: [pickFile(SAMPLE_TEXT), waitForPreview],
+    steps: [createPickStep(SAMPLE_TEXT), waitForPreview],
   },
   { name: 'preview-backup', steps: [pickBackup, waitForPreview] },
   { name: 'result', steps: resultSteps },
   { name: 'result-end', steps: [...resultSteps, scrollToEnd] },
-  { name: 'result-undo', steps: [...resultSteps, tapButton('common.action.undo')] },
+  { name: 'result-undo', steps: [...resultSteps, createTapStep('common.action.undo')] },
   {
     name: 'result-unsaved',
     steps: [
@@ -128,17 +133,21 @@ export const scenes = [
   {
     name: 'result-no-routine',
     steps: [
-      pickFile('Date,Exercise,Weight (kg),Reps\n2025-09-03,Squat,100,5'),
+      createPickStep('Date,Exercise,Weight (kg),Reps\n2025-09-03,Squat,100,5'),
       waitForPreview,
       ...applySteps,
     ],
   },
   {
     name: 'result-backup',
-    steps: [pickBackup, tapButton('import.preview.restore'), waitForText('import.result.backup')],
+    steps: [
+      pickBackup,
+      createTapStep('import.preview.restore'),
+      createWaitStep('import.result.backup'),
+    ],
   },
   { name: 'review', steps: reviewSteps },
-  { name: 'review-done', steps: [...reviewSteps, settleFirstExercise, settleFirstExercise] },
+  { name: 'review-done', steps: [...reviewSteps, reviewFirstExercise, reviewFirstExercise] },
 ].map(({ steps, ...scene }) => ({
   data: {},
   ...scene,

@@ -1,6 +1,5 @@
 import { createDemoRoutine } from '../../../dev/demoRoutine';
-import { getButton, openRoutineTab } from '../../support/routineSteps';
-import { fillField, tapControl } from '../../support/sessionSteps';
+import { fillField, getButton, openTab, tapControl } from '../../support/controls';
 
 const DELETED_NAME = 'Zercher Squat';
 
@@ -19,12 +18,12 @@ function buildLibraryData({ now, language }) {
 }
 
 async function openLibrary({ page, t }) {
-  await openRoutineTab({ page, t });
+  await openTab({ page, t }, 'routine');
   await getButton(page, t('library.title')).tap();
 }
 
 async function openPicker({ page, t }) {
-  await openRoutineTab({ page, t });
+  await openTab({ page, t }, 'routine');
   await getButton(page, t('routine.item.addTo', { name: '' }))
     .first()
     .tap();

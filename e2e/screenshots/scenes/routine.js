@@ -1,6 +1,5 @@
 import { createDemoRoutine } from '../../../dev/demoRoutine';
-import { getButton, openRoutineTab } from '../../support/routineSteps';
-import { fillField } from '../../support/sessionSteps';
+import { fillField, getButton, openTab } from '../../support/controls';
 
 const demoHistory = { monthCount: 1 };
 
@@ -24,15 +23,17 @@ function buildLongNameData(options) {
   };
 }
 
+const openRoutine = (context) => openTab(context, 'routine');
+
 async function openDayMenu({ page, t }) {
-  await openRoutineTab({ page, t });
+  await openRoutine({ page, t });
   await getButton(page, t('routine.day.options', { name: '' }))
     .first()
     .tap();
 }
 
 async function openItemEditor({ page, t }) {
-  await openRoutineTab({ page, t });
+  await openRoutine({ page, t });
   await page
     .getByRole('button', { name: /3 × 8–12/ })
     .first()
@@ -40,12 +41,12 @@ async function openItemEditor({ page, t }) {
 }
 
 async function openCreateRoutine({ page, t }) {
-  await openRoutineTab({ page, t });
+  await openRoutine({ page, t });
   await getButton(page, t('routine.create.title')).last().tap();
 }
 
 export const scenes = [
-  { name: 'empty', data: {}, runSteps: openRoutineTab },
+  { name: 'empty', data: {}, runSteps: openRoutine },
   { name: 'create', data: {}, runSteps: openCreateRoutine },
   {
     name: 'first-day',
@@ -55,8 +56,8 @@ export const scenes = [
       await getButton(page, t('routine.create.blank')).tap();
     },
   },
-  { name: 'days', data: buildRoutineData, runSteps: openRoutineTab },
-  { name: 'long-names', data: buildLongNameData, runSteps: openRoutineTab },
+  { name: 'days', data: buildRoutineData, runSteps: openRoutine },
+  { name: 'long-names', data: buildLongNameData, runSteps: openRoutine },
   { name: 'day-menu', data: buildRoutineData, runSteps: openDayMenu },
   {
     name: 'day-order',
@@ -88,7 +89,7 @@ export const scenes = [
     name: 'bulk-edit',
     data: buildRoutineData,
     async runSteps({ page, t }) {
-      await openRoutineTab({ page, t });
+      await openRoutine({ page, t });
       await getButton(page, t('routine.bulk.open')).tap();
       await fillField(page, t('common.field.rest'), '120');
     },

@@ -1,6 +1,7 @@
 import { generateDemoHistory } from '../../../dev/demoHistory';
 import { toLocalDate } from '../../../src/utils/time';
 import { buildCheckIn } from '../../../test/support/builders';
+import { tapControl } from '../../support/controls';
 import { callDevControl } from '../../support/devControls';
 
 /** The demo history on a day that is checked in. `editData` changes it in place. */
@@ -19,8 +20,7 @@ function createScene(name, runSteps, options) {
     data: createData(options),
     beforeLaunch: options?.beforeLaunch,
     async runSteps({ page, t }) {
-      const tap = (key, role = 'button') =>
-        page.getByRole(role, { name: t(key), exact: true }).tap();
+      const tap = (key) => tapControl(page, t(key));
       const showExercise = async (index) => {
         await tap('session.overview.title');
         await page

@@ -1,4 +1,5 @@
 import { generateDemoHistory } from '../../../dev/demoHistory';
+import { getButton, openTab } from '../../support/controls';
 import { callDevControl } from '../../support/devControls';
 
 const REMINDER_SETTINGS = {
@@ -12,22 +13,19 @@ function generateData({ now, language }) {
   return { ...data, settings: { ...data.settings, ...REMINDER_SETTINGS } };
 }
 
-const openSettings = ({ page, t }) =>
-  page.getByRole('tab', { name: t('common.tab.settings') }).tap();
-const tapButton =
-  (key) =>
-  ({ page, t }) =>
-    page
-      .getByRole('button', { name: t(key) })
-      .first()
-      .tap();
-const scrollTo =
-  (key) =>
-  ({ page, t }) =>
+const openSettings = (context) => openTab(context, 'settings');
+
+function createTapStep(key) {
+  return ({ page, t }) => getButton(page, t(key)).first().tap();
+}
+
+function createScrollStep(key) {
+  return ({ page, t }) =>
     page
       .getByText(t(key), { exact: true })
       .last()
       .evaluate((element) => element.scrollIntoView());
+}
 
 function createScene(name, steps, { permission = 'granted', ...options } = {}) {
   return {
@@ -41,13 +39,13 @@ function createScene(name, steps, { permission = 'granted', ...options } = {}) {
   };
 }
 
-const showReminders = scrollTo('settings.reminders.title');
+const showReminders = createScrollStep('settings.reminders.title');
 
 export const scenes = [
   createScene('overview', []),
   createScene('new-install', [], { data: {} }),
   createScene('reminders', [showReminders]),
-  createScene('about', [scrollTo('common.disclaimer')]),
+  createScene('about', [createScrollStep('common.disclaimer')]),
   createScene('permission-denied', [showReminders], { permission: 'denied' }),
   createScene('permission-needed', [showReminders], { permission: 'undetermined' }),
   createScene(
@@ -55,18 +53,18 @@ export const scenes = [
     [({ page }) => page.getByRole('checkbox', { checked: true }).tap(), showReminders],
     { data: { settings: { gymReminder: { time: '06:45', weekdays: [0] } } } },
   ),
-  createScene('language', [tapButton('settings.language')]),
-  createScene('unit', [tapButton('settings.defaultUnit')]),
-  createScene('appearance', [tapButton('settings.appearance')]),
-  createScene('export', [tapButton('settings.export.title')]),
+  createScene('language', [createTapStep('settings.language')]),
+  createScene('unit', [createTapStep('settings.defaultUnit')]),
+  createScene('appearance', [createTapStep('settings.appearance')]),
+  createScene('export', [createTapStep('settings.export.title')]),
   createScene('export-failed', [
     ({ page }) => callDevControl(page, 'setFileAccessFailing', true),
-    tapButton('settings.export.title'),
-    tapButton('settings.export.json.title'),
+    createTapStep('settings.export.title'),
+    createTapStep('settings.export.json.title'),
   ]),
-  createScene('delete', [tapButton('settings.delete.title')]),
+  createScene('delete', [createTapStep('settings.delete.title')]),
   createScene('delete-confirmed', [
-    tapButton('settings.delete.title'),
+    createTapStep('settings.delete.title'),
     ({ page, t }) =>
       page.getByLabel(t('settings.delete.prompt', { word: 'DELETE' })).fill('DELETE'),
   ]),

@@ -1,9 +1,9 @@
+import { openTab } from '../../support/controls';
 import { callDevControl } from '../../support/devControls';
 
 const demoHistory = { monthCount: 2 };
 
-const openSettings = ({ page, t }) =>
-  page.getByRole('tab', { name: t('common.tab.settings') }).tap();
+const openSettings = (context) => openTab(context, 'settings');
 const failReads = (keys) => (page) => callDevControl(page, 'setFailingReadKeys', keys);
 const overwriteKeys = (keys, text) => (page) =>
   Promise.all(keys.map((key) => callDevControl(page, 'writeStorageKey', key, text)));

@@ -1,4 +1,5 @@
-import { clickButton, createTodayData, LAST_SETS } from '../todayData';
+import { tapControl } from '../../support/controls';
+import { createTodayData, LAST_SETS } from '../todayData';
 
 const JUMP_FIELDS = {
   jumpOffered: true,
@@ -43,5 +44,5 @@ const OPTIONS_BY_SCENE_NAME = {
 export const scenes = Object.entries(OPTIONS_BY_SCENE_NAME).map(([name, options]) => ({
   name,
   data: createTodayData(options),
-  runSteps: ({ page, t }) => clickButton(page, t('today.done.viewSummary')),
+  runSteps: ({ page, t }) => tapControl(page, t('today.done.viewSummary')),
 }));

@@ -1,4 +1,6 @@
-import { clickButton, clickExercise, createTodayData, LAST_SETS } from '../todayData';
+import { CATALOG } from '../../../src/constants/catalog';
+import { getButton, openTab, tapControl } from '../../support/controls';
+import { createTodayData, LAST_SETS } from '../todayData';
 
 const GREEN = { ratings: { sleep: 4, energy: 5, muscles: 3, mood: 4 } };
 const SHARP_BACK = { zone: 'lowerBack', kind: 'sharp' };
@@ -6,6 +8,12 @@ const DULL_ELBOW = { zone: 'elbow', kind: 'dull' };
 
 const createGreenData = createTodayData({ checkIn: GREEN });
 const createRedData = createTodayData({ checkIn: { rating: 2, pains: [SHARP_BACK, DULL_ELBOW] } });
+
+/** Returns steps that open the reason sheet of the demo exercise `exerciseId`. */
+function createReasonSteps(exerciseId) {
+  const { names } = CATALOG.find(({ key }) => key === exerciseId);
+  return ({ page, language }) => getButton(page, `${names[language]}. `).tap();
+}
 
 export const scenes = [
   { name: 'no-routine', data: {} },
@@ -32,31 +40,31 @@ export const scenes = [
   {
     name: 'change-day',
     data: createGreenData,
-    runSteps: ({ page, t }) => clickButton(page, t('today.changeDay')),
+    runSteps: ({ page, t }) => tapControl(page, t('today.changeDay')),
   },
   {
     name: 'reason-extra-rep',
     data: createGreenData,
-    runSteps: ({ page, language }) => clickExercise(page, 'barbellRow', language),
+    runSteps: createReasonSteps('barbellRow'),
   },
   {
     name: 'reason-set-aside',
     data: createRedData,
-    runSteps: ({ page, language }) => clickExercise(page, 'barbellRow', language),
+    runSteps: createReasonSteps('barbellRow'),
   },
   {
     name: 'reason-first-time',
     data: createTodayData({ hasHistory: false }),
-    runSteps: ({ page, language }) => clickExercise(page, 'benchPress', language),
+    runSteps: createReasonSteps('benchPress'),
   },
   {
     name: 'active',
     data: createGreenData,
     async runSteps({ page, t }) {
-      await clickButton(page, t('today.start'));
-      await clickButton(page, t('common.action.confirm'));
-      await clickButton(page, t('session.set.confirm'));
-      await page.getByRole('tab', { name: t('common.tab.today') }).click();
+      await tapControl(page, t('today.start'));
+      await tapControl(page, t('common.action.confirm'));
+      await tapControl(page, t('session.set.confirm'));
+      await openTab({ page, t }, 'today');
     },
   },
   {
@@ -66,7 +74,7 @@ export const scenes = [
   {
     name: 'train-again',
     data: createTodayData({ checkIn: GREEN, session: { setsByExerciseId: LAST_SETS } }),
-    runSteps: ({ page, t }) => clickButton(page, t('today.done.trainAgain')),
+    runSteps: ({ page, t }) => tapControl(page, t('today.done.trainAgain')),
   },
   {
     name: 'unsaved-session',

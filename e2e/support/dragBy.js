@@ -1,11 +1,3 @@
-export function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
-
-export function openRoutineTab({ page, t }) {
-  return page.getByRole('tab', { name: t('common.tab.routine') }).tap();
-}
-
 const DRAG_STEP_COUNT = 12;
 const DRAG_STEP_INTERVAL_MS = 25;
 
