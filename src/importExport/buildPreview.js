@@ -1,5 +1,6 @@
 import { sumBy } from './collections';
 import { suggestRoutine } from './routine/suggestRoutine';
+import { listDates } from './sessions/sessionQueries';
 
 function countSetsByExerciseId(sessions) {
   const counts = new Map();
@@ -30,12 +31,9 @@ export function buildPreview(input) {
   const { fileSessions, newSessions, library, createdExercises, skippedRows } = input;
   const setCounts = countSetsByExerciseId(newSessions);
   const exercises = splitExercises({ library, createdExercises, setCounts });
-  const dates = fileSessions.map((session) => session.date).sort();
   return {
     source: input.source,
-    firstDate: dates[0],
-    lastDate: dates[dates.length - 1],
-    sessionDates: dates,
+    sessionDates: listDates(fileSessions),
     sessions: newSessions,
     setCount: sumBy([...setCounts.values()], (count) => count),
     duplicateSessionCount: fileSessions.length - newSessions.length,

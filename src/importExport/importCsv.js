@@ -1,6 +1,4 @@
-import { getLoggedSetCount } from '../training/session/progress';
 import { buildPreview } from './buildPreview';
-import { sumBy } from './collections';
 import { createExerciseIndex } from './exercises/createExerciseIndex';
 import { createExercises } from './exercises/createExercises';
 import { resolveUnits } from './exercises/resolveUnits';
@@ -14,6 +12,7 @@ import { readRows } from './rows/readRows';
 import { buildSessions } from './sessions/buildSessions';
 import { excludeStoredSessions } from './sessions/excludeStoredSessions';
 import { groupWorkouts } from './sessions/groupWorkouts';
+import { countSets } from './sessions/sessionQueries';
 
 /** Returns `{ source, workouts, skippedRows, ignoredRowCount }`, `{ question }` or `{ error }`. */
 function* readWorkouts({ text, answers, maxSetCount, now }) {
@@ -71,7 +70,7 @@ export function* importCsvInSteps({
   answers = {},
   getDayName = (number) => `Day ${number}`,
 }) {
-  const storedSetCount = sumBy(sessions, getLoggedSetCount);
+  const storedSetCount = countSets(sessions);
   const maxSetCount = MAX_HISTORY_SET_COUNT + storedSetCount;
   const file = yield* readWorkouts({ text, answers, maxSetCount, now });
   if (!file.workouts) return file;

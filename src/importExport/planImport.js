@@ -4,6 +4,7 @@ import { sortSessions } from '../utils/sessionRecords';
 import { mergeBackup } from './backup/mergeBackup';
 import { isJsonText, parseBackupInSteps } from './backup/parseBackup';
 import { importCsvInSteps } from './importCsv';
+import { listDates } from './sessions/sessionQueries';
 
 function addPreviewRecords(data, { sessions, newExercises, repairedExercises }) {
   const repairedById = indexById(repairedExercises);
@@ -48,7 +49,7 @@ function* planRestore({ text, data, now }) {
   const { data: mergedData, hasChanges, added, ...preview } = mergeBackup({ data, backup, now });
   const plan = {
     kind: 'backup',
-    sessionDates: backup.data.sessions.map(({ date }) => date).sort(),
+    sessionDates: listDates(backup.data.sessions),
     preview,
     data: hasChanges ? mergedData : data,
     hasChanges,

@@ -1,6 +1,7 @@
 import { listItems } from '../training/routineEdits';
 import { assignOrder, indexById, unionById } from '../utils/collections';
 import { sortCheckIns, sortSessions } from '../utils/sessionRecords';
+import { unarchiveExercises } from './unarchiveExercises';
 
 /**
  * Reverts one collection. A record that the import added is removed unless
@@ -52,15 +53,14 @@ function revertRoutineDays(snapshots, sessions) {
 }
 
 function revertExercises(snapshots, { sessions, routineDays }) {
-  const routineIds = new Set(listItems(routineDays).map(({ exerciseId }) => exerciseId));
-  const usedIds = new Set(routineIds);
-  for (const { exerciseId, substitutedFromId } of sessions.flatMap(({ exercises }) => exercises)) {
+  const usedIds = new Set(listItems(routineDays).map(({ exerciseId }) => exerciseId));
+  for (const { exerciseId, substitutedFromId } of sessions.flatMap(
+    (session) => session.exercises,
+  )) {
     usedIds.add(exerciseId).add(substitutedFromId);
   }
-  // A routine holds no archived exercise.
-  return revertRecords(snapshots, 'exercises', ({ id }) => usedIds.has(id)).map((exercise) =>
-    exercise.archived && routineIds.has(exercise.id) ? { ...exercise, archived: false } : exercise,
-  );
+  const exercises = revertRecords(snapshots, 'exercises', ({ id }) => usedIds.has(id));
+  return unarchiveExercises(exercises, routineDays);
 }
 
 function revertSettings({ before, after, current }) {

@@ -1,11 +1,11 @@
 import { exportCsv } from '../../src/importExport/exportCsv';
 import { importCsv } from '../../src/importExport/importCsv';
-import { buildExercise, describeSets, getSets, NOW } from './support/csvFixtures';
+import { buildNamedExercise, describeSets, getSets, NOW } from './support/csvFixtures';
 
 function buildRecords({ name = 'Jalón', session, isReduced = false, set } = {}) {
   const sets = [{ weight: 62.5, reps: 8, unit: 'kg', kind: 'working', ...set }];
   return {
-    exercises: [buildExercise(name)],
+    exercises: [buildNamedExercise(name)],
     checkIns: [{ id: 'checkIn', light: 'red' }],
     sessions: [
       {

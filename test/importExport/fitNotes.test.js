@@ -50,6 +50,16 @@ test('reads unquoted names like quoted ones in any order of columns', () => {
   );
 });
 
+test('rejoins the name of a cardio row when only the exercise column was moved', () => {
+  const preview = previewLines([
+    'Date,Category,Weight,Exercise,Weight Unit,Distance,Reps,Distance Unit,Time',
+    '2025-05-25,Legs,60.0,Squat,kgs,,5,,',
+    '2025-05-25,Cardio,,Run, easy,,5.0,,km,0:30:00',
+  ]);
+
+  expect(preview.skippedRows).toMatchObject([{ reason: 'noReps' }]);
+});
+
 test('skips a split name whose cells were then moved with their columns', () => {
   const preview = previewLines([
     'Date,Exercise,Reps,Weight,Weight Unit,Category,Distance,Distance Unit,Time',

@@ -92,7 +92,7 @@ test.each([
 ])('recognizes %s', (_name, source, header, row) => {
   const preview = previewLines([header, row]);
 
-  expect(preview).toMatchObject({ source, firstDate: '2025-05-25' });
+  expect(preview).toMatchObject({ source, sessionDates: ['2025-05-25'] });
   expect(describeSets(preview)).toEqual(['60kg×8']);
 });
 

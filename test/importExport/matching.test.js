@@ -1,7 +1,12 @@
 import { CATALOG } from '../../src/constants/catalog';
 import { findCatalogEntry } from '../../src/importExport/exercises/findCatalogEntry';
 import { parseExerciseName } from '../../src/importExport/exercises/parseExerciseName';
-import { buildExercise, getStoredRecords, previewLines, SHEET_HEADER } from './support/csvFixtures';
+import {
+  buildNamedExercise,
+  getStoredRecords,
+  previewLines,
+  SHEET_HEADER,
+} from './support/csvFixtures';
 
 const LONG_NAME = 'Incline Bench Press with a pause of three seconds, feet on the floor (Barbell)';
 
@@ -31,7 +36,7 @@ test.each([
   ['Bench Press (Dumbbell)', 'Bench Press', 'dumbbell'],
   ['Zercher Squat (Barbell)', 'Barbell Zercher Squats', 'barbell'],
 ])('matches "%s" to "%s" (%s)', (fileName, name, equipment) => {
-  const exercise = buildExercise(name, { equipment });
+  const exercise = buildNamedExercise(name, { equipment });
 
   expect(previewNames([fileName], [exercise]).matchedExercises).toEqual([exercise]);
 });
@@ -45,7 +50,7 @@ test.each([
   ['Pull Up (Assisted)', 'Pull-Up', 'bodyweight'],
   ['Goblet Squat (Kettlebell)', 'Goblet Squat', 'dumbbell'],
 ])('does not match "%s" to "%s" (%s)', (fileName, name, equipment) => {
-  const preview = previewNames([fileName], [buildExercise(name, { equipment })]);
+  const preview = previewNames([fileName], [buildNamedExercise(name, { equipment })]);
 
   expect(preview.matchedExercises).toEqual([]);
 });
@@ -55,13 +60,16 @@ test('creates one exercise for spellings of one name', () => {
 });
 
 test('matches an archived exercise by its name', () => {
-  const archived = buildExercise('Squat', { archived: true });
+  const archived = buildNamedExercise('Squat', { archived: true });
 
   expect(previewNames(['Squat'], [archived]).matchedExercises).toEqual([archived]);
 });
 
 test('prefers an equivalent exercise to an archived one of the same name', () => {
-  const library = [buildExercise('Squat (Barbell)', { archived: true }), buildExercise('Squat')];
+  const library = [
+    buildNamedExercise('Squat (Barbell)', { archived: true }),
+    buildNamedExercise('Squat'),
+  ];
 
   expect(previewNames(['Squat (Barbell)'], library).matchedExercises).toEqual([library[1]]);
 });

@@ -1,4 +1,4 @@
-import { buildExercise, previewLines } from './support/csvFixtures';
+import { buildNamedExercise, previewLines } from './support/csvFixtures';
 
 const HEADER = 'Date,Workout,Exercise,kg,Reps';
 const PUSH = ['Bench Press', 'Overhead Press', 'Dip'];
@@ -117,7 +117,7 @@ test('leaves out an exercise that was done once in 3 sessions', () => {
 });
 
 test('leaves out an archived exercise', () => {
-  const exercises = [buildExercise('Dip', { archived: true })];
+  const exercises = [buildNamedExercise('Dip', { archived: true })];
 
   const [day] = suggestDays(
     [

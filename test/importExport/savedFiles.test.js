@@ -46,7 +46,7 @@ test.each([
   ['45784', '2025-05-07'],
   ['03/03/2025', '2025-03-03'],
 ])('reads the date %s as %s', (cell, date) => {
-  expect(previewLines([SHEET_HEADER, `"${cell}",Squat,60,8`]).firstDate).toBe(date);
+  expect(previewLines([SHEET_HEADER, `"${cell}",Squat,60,8`]).sessionDates).toEqual([date]);
 });
 
 test('reads 1,000 as a thousand in a file with decimal points', () => {
@@ -75,7 +75,7 @@ describe('questions', () => {
   test('applies the answered date order', () => {
     const preview = previewLines(ambiguousLines, { answers: { dateOrder: 'monthFirst' } });
 
-    expect(preview.firstDate).toBe('2025-03-04');
+    expect(preview.sessionDates).toEqual(['2025-03-04']);
   });
 
   test('asks for a unit that the file does not state', () => {

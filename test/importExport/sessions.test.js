@@ -12,7 +12,7 @@ import {
 
 const MONDAY_ROW = '2025-05-19 18:30:41,Push,1h,Bench Press,1,60,8';
 const FRIDAY_ROW = '2025-05-23 18:30:12,Push,1h,Bench Press,1,60,9';
-const storeLines = (lines) => getStoredRecords(previewLines(lines));
+const buildStoredRecords = (lines) => getStoredRecords(previewLines(lines));
 
 /** Jest fixes the time zone of its process, so this imports in a child process. */
 function importSessionIn(timeZone, row) {
@@ -154,7 +154,7 @@ describe('duplicates', () => {
   test('adds nothing from the same file', () => {
     const lines = [STRONG_HEADER, MONDAY_ROW];
 
-    expect(previewLines(lines, storeLines(lines))).toMatchObject({
+    expect(previewLines(lines, buildStoredRecords(lines))).toMatchObject({
       sessions: [],
       newExercises: [],
       duplicateSessionCount: 1,
@@ -164,7 +164,7 @@ describe('duplicates', () => {
   test('completes a partial import with the records of a whole one', () => {
     const lines = [STRONG_HEADER, MONDAY_ROW, FRIDAY_ROW];
 
-    const preview = previewLines(lines, storeLines([STRONG_HEADER, MONDAY_ROW]));
+    const preview = previewLines(lines, buildStoredRecords([STRONG_HEADER, MONDAY_ROW]));
 
     expect(preview.sessions).toEqual([previewLines(lines).sessions[0]]);
   });
@@ -175,11 +175,13 @@ describe('duplicates', () => {
   ])('recognizes a session after a spreadsheet dropped %s', (_name, date) => {
     const lines = [STRONG_HEADER, `${date},Push,1h,Bench Press,1,60,8`];
 
-    expect(previewLines(lines, storeLines([STRONG_HEADER, MONDAY_ROW])).sessions).toEqual([]);
+    expect(previewLines(lines, buildStoredRecords([STRONG_HEADER, MONDAY_ROW])).sessions).toEqual(
+      [],
+    );
   });
 
   test('recognizes a session whose sets were corrected since', () => {
-    const stored = storeLines([STRONG_HEADER, MONDAY_ROW.replace('60,8', '62.5,8')]);
+    const stored = buildStoredRecords([STRONG_HEADER, MONDAY_ROW.replace('60,8', '62.5,8')]);
 
     expect(previewLines([STRONG_HEADER, MONDAY_ROW], stored).sessions).toEqual([]);
   });
@@ -187,11 +189,13 @@ describe('duplicates', () => {
   test('recognizes a workout that another app logged under another name and time', () => {
     const lines = [SHEET_HEADER, '2025-05-19,Bench Press,60,8'];
 
-    expect(previewLines(lines, storeLines([STRONG_HEADER, MONDAY_ROW])).sessions).toEqual([]);
+    expect(previewLines(lines, buildStoredRecords([STRONG_HEADER, MONDAY_ROW])).sessions).toEqual(
+      [],
+    );
   });
 
   test('adds a log of the same date whose equal sets are of another exercise', () => {
-    const stored = storeLines([SHEET_HEADER, '2025-05-19,Pull Up,0,10']);
+    const stored = buildStoredRecords([SHEET_HEADER, '2025-05-19,Pull Up,0,10']);
 
     expect(previewLines([SHEET_HEADER, '2025-05-19,Dip,0,10'], stored).sessions).toHaveLength(1);
   });
@@ -199,11 +203,13 @@ describe('duplicates', () => {
   test('adds an identical second workout of the same day', () => {
     const lines = [STRONG_HEADER, MONDAY_ROW, MONDAY_ROW.replace('18:30', '21:00')];
 
-    expect(previewLines(lines, storeLines([STRONG_HEADER, MONDAY_ROW])).sessions).toHaveLength(1);
+    expect(
+      previewLines(lines, buildStoredRecords([STRONG_HEADER, MONDAY_ROW])).sessions,
+    ).toHaveLength(1);
   });
 
   test('adds another log of the same date under its own id', () => {
-    const stored = storeLines([SHEET_HEADER, '2025-05-19,Squat,100,5']);
+    const stored = buildStoredRecords([SHEET_HEADER, '2025-05-19,Squat,100,5']);
 
     const { sessions } = previewLines([SHEET_HEADER, '2025-05-19,Bench Press,60,5'], stored);
 

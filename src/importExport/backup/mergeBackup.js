@@ -1,9 +1,9 @@
 import { listItems } from '../../training/routineEdits';
-import { getLoggedSetCount } from '../../training/session/progress';
 import { assignOrder, indexById } from '../../utils/collections';
 import { sortCheckIns } from '../../utils/sessionRecords';
-import { sumBy } from '../collections';
 import { createUniqueNamer } from '../names';
+import { countSets } from '../sessions/sessionQueries';
+import { unarchiveExercises } from '../unarchiveExercises';
 import { mergeExercises } from './mergeExercises';
 import { mergeSessions } from './mergeSessions';
 import { redirectReferences } from './redirectReferences';
@@ -31,37 +31,23 @@ function getNewCheckIns(storedCheckIns, fileCheckIns, sessions) {
   );
 }
 
-/** A routine holds no archived exercise, so a restored day brings its exercises back. */
-function unarchiveExercises(exercises, newDays) {
-  const usedIds = new Set(listItems(newDays).map(({ exerciseId }) => exerciseId));
-  return exercises.map((exercise) =>
-    exercise.archived && usedIds.has(exercise.id) ? { ...exercise, archived: false } : exercise,
-  );
-}
-
 function countRecords({ exercises, routineDays, checkIns, sessions }) {
   return {
     exerciseCount: exercises.length,
     dayCount: routineDays.length,
     checkInCount: checkIns.length,
     sessionCount: sessions.length,
-    setCount: sumBy(sessions, getLoggedSetCount),
+    setCount: countSets(sessions),
   };
 }
 
 const hasRecords = (counts) => Object.values(counts).some((count) => count > 0);
 
-function describeContents({ exportedAt, data }) {
-  const dates = data.sessions.map(({ date }) => date).sort();
-  const dateRange = { firstDate: dates[0] ?? null, lastDate: dates.at(-1) ?? null };
-  return { exportedAt, ...dateRange, ...countRecords(data) };
-}
-
 /**
  * Merges a `backup` from `parseBackup` into the store's `data` at time `now`, changing neither.
  * docs/backup.md gives the rules. Returns:
  * - `data`: the merged data;
- * - `contents`: what the file holds, `{ exportedAt, firstDate, lastDate, ...counts }`;
+ * - `contents`: what the file holds, `{ exportedAt, ...counts }`;
  * - `added`: the counts of what is new, `{ exerciseCount, dayCount, checkInCount, sessionCount,
  *   setCount }`, which include replaced placeholders and the sets of repaired sessions;
  * - `repairedSessionCount`, `isSettingsRestored` and `hasChanges`.
@@ -91,7 +77,7 @@ export function mergeBackup({ data, backup, now }) {
     dayCount: newDays.length,
     checkInCount: newCheckIns.length,
     sessionCount: newSessions.length,
-    setCount: sumBy(sessions, getLoggedSetCount) - storedCounts.setCount,
+    setCount: countSets(sessions) - storedCounts.setCount,
   };
   const hasRepairs = repairedSessionCount > 0 || merged.storedRedirects.size > 0;
   return {
@@ -102,7 +88,7 @@ export function mergeBackup({ data, backup, now }) {
       checkIns: sortCheckIns([...stored.checkIns, ...newCheckIns]),
       sessions,
     },
-    contents: describeContents(backup),
+    contents: { exportedAt: backup.exportedAt, ...countRecords(backup.data) },
     added,
     repairedSessionCount,
     isSettingsRestored,

@@ -59,6 +59,7 @@ export function mergeSessions(storedSessions, fileSessions, now) {
   return {
     sessions: sortSessions([...keptSessions, ...newSessions]),
     newSessions,
-    repairedSessionCount: keptSessions.filter((kept, i) => kept !== storedSessions[i]).length,
+    repairedSessionCount: keptSessions.filter((session) => session !== storedById.get(session.id))
+      .length,
   };
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { sumBy } from '../collections';
 import { CheckInSchema, ExerciseSchema, RoutineDaySchema, SettingsSchema } from './recordSchemas';
 import {
   ActiveSessionExerciseSchema,
@@ -84,7 +85,7 @@ export function* findInvalidPath(file) {
 
   const recordsById = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, new Map()]));
   const validators = createRecordValidators(recordsById);
-  const recordCount = COLLECTION_NAMES.reduce((sum, name) => sum + file[name].length, 0);
+  const recordCount = sumBy(COLLECTION_NAMES, (name) => file[name].length);
   let validCount = 0;
   for (const name of COLLECTION_NAMES) {
     for (const [index, record] of file[name].entries()) {

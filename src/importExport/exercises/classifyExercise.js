@@ -33,8 +33,8 @@ function chooseEquipment({ parsedName, template, hasLoad }) {
 }
 
 /**
- * Returns `{ primaryMuscle, loadZones, equipment, isAssisted, needsReview }`. `category` is the
- * file's muscle group, if any, and `hasLoad` tells whether any of its sets has a weight.
+ * Returns `{ primaryMuscle, loadZones, equipment, isAssisted }`, with a null muscle for an unknown
+ * name. `category` is the file's muscle group, and `hasLoad` tells whether a set has a weight.
  */
 export function classifyExercise({ name, category = '', hasLoad = true }) {
   const parsedName = parseExerciseName(name);
@@ -45,6 +45,5 @@ export function classifyExercise({ name, category = '', hasLoad = true }) {
     loadZones: [...(template?.loadZones ?? [])],
     equipment: chooseEquipment({ parsedName, template, hasLoad }),
     isAssisted: parsedName.isAssisted,
-    needsReview: !template,
   };
 }

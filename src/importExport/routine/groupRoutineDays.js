@@ -1,6 +1,8 @@
 import { groupBy } from '../../utils/collections';
 import { getSearchKey } from '../../utils/text';
+import { sumBy } from '../collections';
 import { cleanName, getMatchKey } from '../names';
+import { countCommonExercises } from '../sessions/sessionQueries';
 
 const MIN_SESSION_COUNT = 2;
 const MIN_SIMILARITY = 0.5;
@@ -35,8 +37,7 @@ function isGenericName(name) {
 
 /** Returns the Dice coefficient of the exercises of two sessions, from 0 to 1. */
 function getSimilarity(first, second) {
-  const exerciseIds = new Set(first.exercises.map((entry) => entry.exerciseId));
-  const commonCount = second.exercises.filter((entry) => exerciseIds.has(entry.exerciseId)).length;
+  const commonCount = countCommonExercises(first, second);
   return (2 * commonCount) / (first.exercises.length + second.exercises.length);
 }
 
@@ -44,8 +45,7 @@ function findSimilarGroup(groups, session) {
   let best = { group: undefined, similarity: MIN_SIMILARITY };
   for (const group of groups) {
     const similarity =
-      group.sessions.reduce((sum, member) => sum + getSimilarity(member, session), 0) /
-      group.sessions.length;
+      sumBy(group.sessions, (member) => getSimilarity(member, session)) / group.sessions.length;
     if (similarity > best.similarity) best = { group, similarity };
   }
   return best.group;

@@ -13,6 +13,7 @@ const MAX_COMMA_COUNT = 10;
 // What FitNotes writes in each column, in its order. A cell from another column fails the check.
 const CELL_CHECKS = {
   date: (cell) => /\d/.test(cell),
+  exercise: (cell) => !isBlankField(cell),
   category: (cell) => !isWeight(cell) && !parseUnit(cell),
   weight: isWeight,
   unit: (cell) => parseStatedUnit(cell) !== UNKNOWN_UNIT,
@@ -52,6 +53,8 @@ export function createCommaCounter({ columns, width }) {
     if (completeCandidate) return completeCandidate.commaCount;
     // In columns that were moved after the name was split, a set with blank cells fits by chance.
     if (isReordered) return candidates.find(({ hasReps }) => !hasReps)?.commaCount;
-    return isWeight(fields[columns.weight] ?? '') ? 0 : candidates[0]?.commaCount;
+    // A weight in its own column has not shifted, whatever else is wrong with the row.
+    const weightCell = fields[columns.weight] ?? '';
+    return !isBlankField(weightCell) && isWeight(weightCell) ? 0 : candidates[0]?.commaCount;
   };
 }

@@ -4,13 +4,11 @@ import { memoize } from '../memoize';
 import { getMatchKey } from '../names';
 import { formatStartTime } from './formatStartTime';
 import { getBaseId } from './sessionIds';
+import { countCommonExercises } from './sessionQueries';
 
 const MINUTE_TEXT_LENGTH = 'YYYY-MM-DD HH:mm'.length;
 
-function hasCommonExercise(first, second) {
-  const exerciseIds = new Set(first.exercises.map((entry) => entry.exerciseId));
-  return second.exercises.some((entry) => exerciseIds.has(entry.exerciseId));
-}
+const hasCommonExercise = (first, second) => countCommonExercises(first, second) > 0;
 
 function getContentKey(session) {
   const setKeys = session.exercises

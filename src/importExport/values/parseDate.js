@@ -43,22 +43,22 @@ function findMonth(text) {
   return prefixes ? MONTHS_BY_PREFIX.get(prefixes[prefixes.length - 1]) : 0;
 }
 
-const inBothOrders = (date) => ({ dayFirst: date, monthFirst: date });
+const createUnambiguousDate = (date) => ({ dayFirst: date, monthFirst: date });
 
 function parseCalendarDate(text) {
   const numbers = COMPACT_DATE.exec(text.trim())?.slice(1) ?? text.match(/\d+/g) ?? [];
   const [first, second, third] = numbers;
   if (numbers.length === 2) {
     const month = findMonth(text);
-    return inBothOrders(
+    return createUnambiguousDate(
       first.length === 4
         ? createCalendarDate(first, month, Number(second))
         : createCalendarDate(second, month, Number(first)),
     );
   }
-  if (numbers.length !== 3) return inBothOrders(null);
+  if (numbers.length !== 3) return createUnambiguousDate(null);
   if (first.length === 4) {
-    return inBothOrders(createCalendarDate(first, Number(second), Number(third)));
+    return createUnambiguousDate(createCalendarDate(first, Number(second), Number(third)));
   }
   return {
     dayFirst: createCalendarDate(third, Number(second), Number(first)),

@@ -40,9 +40,9 @@ test('writes the envelope and flat collections', () => {
   const file = JSON.parse(text);
 
   expect(file).toMatchObject({ app: 'setlight', formatVersion: 1, exportedAt: EXPORTED_AT });
-  expect([file.sessions, file.sessionExercises, file.setLogs].map((r) => r.length)).toEqual([
-    3, 4, 7,
-  ]);
+  expect(
+    [file.sessions, file.sessionExercises, file.setLogs].map((records) => records.length),
+  ).toEqual([3, 4, 7]);
   expect(file.sessions[0]).not.toHaveProperty('exercises');
 });
 

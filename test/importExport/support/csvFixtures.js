@@ -1,4 +1,5 @@
 import { importCsv } from '../../../src/importExport/importCsv';
+import { buildExercise } from '../../support/builders';
 
 export const NOW = Date.UTC(2026, 0, 15);
 export const SHEET_HEADER = 'Date,Exercise,Weight (kg),Reps';
@@ -28,14 +29,6 @@ export function describeSets(preview) {
   return getSets(preview).map(({ weight, unit, reps }) => `${weight}${unit}×${reps}`);
 }
 
-export function buildExercise(name, overrides = {}) {
-  return {
-    id: name,
-    name,
-    equipment: 'barbell',
-    unit: 'kg',
-    isAssisted: false,
-    archived: false,
-    ...overrides,
-  };
+export function buildNamedExercise(name, overrides) {
+  return buildExercise({ id: name, name, ...overrides });
 }
