@@ -31,6 +31,7 @@ test('continues an unknown unit in the empty unit cells of its exercise', () => 
 
 test.each([
   ['0,bodyweight', '0kg×8'],
+  ['90,ｌｂ', '90lb×8'],
   ['90,-', '90kg×8'],
   ['90 lb,stack', '90lb×8'],
 ])('reads the load "%s" as %s', (load, expected) => {

@@ -15,7 +15,7 @@ export const UNKNOWN_UNIT = 'unknown';
 
 /** Returns 'kg', 'lb' or null. */
 export function parseUnit(cell) {
-  const text = getSearchKey(cell);
+  const text = getSearchKey(cell.normalize('NFKC'));
   if (/^(kgs?|kilos?|kilogram(me|o)?s?)\.?$/.test(text)) return 'kg';
   return /^(lbs?|pounds?|libras?)\.?$/.test(text) ? 'lb' : null;
 }
