@@ -75,3 +75,9 @@ test('names the bad cell of a padded row that has no split name', () => {
 
   expect(preview.skippedRows).toMatchObject([{ reason: 'invalidReps' }]);
 });
+
+test('ignores a repeated header', () => {
+  const preview = previewLines([HEADER, SQUAT_ROW, HEADER, SQUAT_ROW]);
+
+  expect(preview).toMatchObject({ setCount: 2, ignoredRowCount: 1, skippedRowCount: 0 });
+});

@@ -6,6 +6,10 @@ import { createSetParser, getFirstSetIndex } from './createSetParser';
 
 const TOTAL_LABEL = /^\s*(sub|grand )?(total(e?s)?|suma?)( general)?\s*:?\s*$/i;
 
+function createRow(rowNumber, block, set) {
+  return block.exerciseName ? { rowNumber, block, set } : { skipReason: 'noExerciseName' };
+}
+
 /**
  * `parseRow` turns a record with a prefix of `prefixFieldCount` fields into `{ isIgnored }`,
  * `{ skipReason }` or a row, `{ rowNumber, block, set }`. Rows share their block and their set, so
@@ -25,10 +29,6 @@ export function createRowParser(header) {
     exercise: getField(record, columns.exercise),
   });
 
-  function createRow(rowNumber, block, set) {
-    return block.exerciseName ? { rowNumber, block, set } : { skipReason: 'noExerciseName' };
-  }
-
   function parseExportRow(record, rowNumber) {
     const set = parseSet(record.suffix);
     if (set.isIgnored || set.skipReason) return set;
@@ -37,7 +37,8 @@ export function createRowParser(header) {
 
   function parseFitNotesRow(record, rowNumber) {
     const joinedRecord = joinName(record);
-    return joinedRecord ? parseExportRow(joinedRecord, rowNumber) : { skipReason: 'splitName' };
+    if (joinedRecord) return parseExportRow(joinedRecord, rowNumber);
+    return parseSet(record.suffix).isIgnored ? { isIgnored: true } : { skipReason: 'splitName' };
   }
 
   function parseSpreadsheetRow(record, rowNumber) {
