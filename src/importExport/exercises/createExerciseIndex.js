@@ -3,7 +3,8 @@ import { createExerciseMatcher, getImportedExerciseId } from './createExerciseMa
 
 /**
  * `findFileExercise(name)` returns the one `{ id, match, name, category, sets }` of all names that
- * mean the same exercise, with `match` from `library`. `buildSession` fills in the last two.
+ * mean the same exercise, with `match` from `library`. `buildSessionExercises` fills in `category`
+ * and `sets`, oldest first.
  */
 export function createExerciseIndex(library) {
   const findMatch = createExerciseMatcher(library);
