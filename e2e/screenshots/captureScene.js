@@ -17,16 +17,16 @@ async function takeSettledScreenshot(page) {
 }
 
 /**
- * Captures `scene` in `variant` and returns `{ image, viewport, problems }`. If a step fails, the
- * image shows the screen at that moment and `problems` holds the error.
+ * Runs `scene` once and returns `{ images, viewport, problems }`, with an image for each theme of
+ * `variant`. If a step fails, they show the screen at that moment and `problems` holds the error.
  */
 export async function captureScene({ browser, url, deviceScaleFactor }, scene, variant) {
-  const { size, language, theme } = variant;
+  const { size, language, themes } = variant;
   const viewport = VIEWPORTS[size];
   const problems = [];
   const page = await openAppPage(
     { browser, url, problems },
-    { ...scene, language, theme, viewport, deviceScaleFactor },
+    { ...scene, language, theme: themes[0], viewport, deviceScaleFactor },
   );
 
   try {
@@ -36,7 +36,11 @@ export async function captureScene({ browser, url, deviceScaleFactor }, scene, v
     problems.push(error.message);
   }
 
-  const image = await takeSettledScreenshot(page);
+  const images = [];
+  for (const colorScheme of themes) {
+    await page.emulateMedia({ colorScheme });
+    images.push(await takeSettledScreenshot(page));
+  }
   await page.context().close();
-  return { image, viewport, problems };
+  return { images, viewport, problems };
 }

@@ -5,8 +5,8 @@ const CHOICES = { size: Object.keys(VIEWPORTS), language: LANGUAGES, theme: ['da
 
 /** Two variants that together show each size, language and theme once. */
 const QUICK_VARIANTS = [
-  { size: 'regular', language: 'en', theme: 'dark' },
-  { size: 'small', language: 'es', theme: 'light' },
+  { size: 'regular', language: 'en', themes: ['dark'] },
+  { size: 'small', language: 'es', themes: ['light'] },
 ];
 
 function listChoices(flags, flagName) {
@@ -16,12 +16,11 @@ function listChoices(flags, flagName) {
   throw new Error(`--${flagName}=${value} is not one of ${CHOICES[flagName].join(', ')}`);
 }
 
-/** Returns each `{ size, language, theme }` that the command-line `flags` allow. */
+/** Returns each `{ size, language, themes }` that the command-line `flags` allow. */
 export function listVariants(flags) {
   if (flags.quick) return QUICK_VARIANTS;
+  const themes = listChoices(flags, 'theme');
   return listChoices(flags, 'size').flatMap((size) =>
-    listChoices(flags, 'language').flatMap((language) =>
-      listChoices(flags, 'theme').map((theme) => ({ size, language, theme })),
-    ),
+    listChoices(flags, 'language').map((language) => ({ size, language, themes })),
   );
 }

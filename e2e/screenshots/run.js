@@ -29,14 +29,17 @@ const FLAGS = {
 };
 
 async function captureVariant(environment, scene, variant) {
-  const label = [scene.name, variant.size, variant.language, variant.theme].join('-');
-  const capture = await captureScene(environment, scene, variant);
-  await writeFile(path.join(OUTPUT_DIRECTORY, scene.area, `${label}.png`), capture.image);
-  for (const problem of capture.problems) {
-    console.error(`${scene.area}/${label}: ${problem}`);
+  const name = [scene.name, variant.size, variant.language].join('-');
+  const { images, viewport, problems } = await captureScene(environment, scene, variant);
+  for (const problem of problems) {
+    console.error(`${scene.area}/${name}: ${problem}`);
     process.exitCode = 1;
   }
-  return { ...capture, label };
+  return variant.themes.map((theme, index) => ({
+    label: `${name}-${theme}`,
+    image: images[index],
+    viewport,
+  }));
 }
 
 async function captureArea(environment, { area, scenes, variants }) {
@@ -47,7 +50,11 @@ async function captureArea(environment, { area, scenes, variants }) {
   const captures = [];
   for (let index = 0; index < jobs.length; index += CONCURRENCY) {
     const batch = jobs.slice(index, index + CONCURRENCY);
-    captures.push(...(await Promise.all(batch.map((job) => captureVariant(environment, ...job)))));
+    const results = await Promise.all(batch.map((job) => captureVariant(environment, ...job)));
+    captures.push(...results.flat());
+  }
+  for (const { label, image } of captures) {
+    await writeFile(path.join(areaDirectory, `${label}.png`), image);
   }
 
   const sheetPaths = await writeContactSheets(environment.browser, captures, areaDirectory);
