@@ -6,28 +6,73 @@ import { createTranslator } from './support/createTranslator';
 import { VIEWPORTS } from './support/openAppPage';
 import { testJourney } from './support/testJourney';
 
-/** The screenshot scenes to check, as `<area>/<name>`: the main screens and kinds of sheet. */
-const SCENE_PATHS = [
-  'onboarding/welcome',
-  'today/no-routine',
-  'today/red',
-  'checkIn/pain-marked',
-  'checkIn/rated',
-  'session/resting',
-  'session/overview',
-  'summary/progress',
-  'routine/days',
-  'routine/day-name-error',
-  'routine/item',
-  'library/picker',
-  'library/editor',
-  'history/list-sessions',
-  'history/detail',
-  'history/progress',
-  'settings/reminders',
-  'settings/delete',
-  'import/preview',
-];
+/** The screenshot scenes to check: one for each screen and sheet, and for each set of controls. */
+const SCENE_NAMES_BY_AREA = {
+  onboarding: ['welcome'],
+  today: [
+    'no-routine',
+    'preview',
+    'red',
+    'change-day',
+    'reason-extra-rep',
+    'active',
+    'done',
+    'unsaved-session',
+  ],
+  checkIn: ['rated', 'pain-marked'],
+  rules: ['score'],
+  session: [
+    'jump',
+    'resting',
+    'next-exercise',
+    'set-aside',
+    'zone-question',
+    'skip',
+    'skipped',
+    'menu',
+    'note',
+    'overview',
+    'edit-set',
+    'finish',
+    'discard',
+    'notifications-denied',
+    'complete',
+  ],
+  summary: ['progress'],
+  routine: [
+    'empty',
+    'create',
+    'days',
+    'day-order',
+    'day-name-error',
+    'day-deleted',
+    'bulk-edit',
+    'item',
+  ],
+  library: ['list', 'picker', 'picker-filter', 'picker-swap', 'editor', 'editor-restore', 'merge'],
+  history: [
+    'list-sessions',
+    'list-day-choice',
+    'list-month-choice',
+    'list-exercises',
+    'detail',
+    'detail-edit-set',
+    'detail-feel',
+    'detail-missing',
+    'progress',
+  ],
+  settings: ['reminders', 'language', 'export', 'delete'],
+  storage: ['corrupt', 'unreadable-settings', 'corrupt-settings'],
+  import: [
+    'start',
+    'question-date',
+    'error-columns',
+    'preview',
+    'preview-exercises',
+    'result',
+    'review',
+  ],
+};
 
 const SETTLE_DURATION_MS = 300;
 
@@ -60,25 +105,30 @@ function findScene(path) {
   return scene;
 }
 
-async function listControls(openApp, scene, viewport) {
-  const page = await openApp({ ...scene, viewport });
+/** Opens the scene at `path`, and returns its inaccessible controls at each phone size. */
+async function listFaults(openApp, path) {
+  const scene = findScene(path);
+  const page = await openApp(scene);
   await page.getByRole('button').first().waitFor();
   await scene.runSteps?.({ page, language: 'en', t: createTranslator('en') });
-  await page.waitForTimeout(SETTLE_DURATION_MS);
-  const controls = await page.evaluate(describeControls, CONTROL_SELECTOR);
+
+  const faults = [];
+  for (const [size, viewport] of Object.entries(VIEWPORTS)) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    const controls = await page.evaluate(describeControls, CONTROL_SELECTOR);
+    assert.notEqual(controls.length, 0, `No control is visible in scene=${path}`);
+    const faultyControls = controls.filter((control) => !isAccessible(control));
+    faults.push(...faultyControls.map((control) => ({ path, size, ...control })));
+  }
   await page.context().close();
-  return controls;
+  return faults;
 }
 
-for (const [size, viewport] of Object.entries(VIEWPORTS)) {
-  testJourney(`${size} phone: controls have a role, a name and 44 points`, async ({ openApp }) => {
+for (const [area, sceneNames] of Object.entries(SCENE_NAMES_BY_AREA)) {
+  testJourney(`${area}: controls have a role, a name and 44 points`, async ({ openApp }) => {
     const faults = [];
-    for (const path of SCENE_PATHS) {
-      const controls = await listControls(openApp, findScene(path), viewport);
-      assert.notEqual(controls.length, 0, `No control is visible in scene=${path}`);
-      const faultyControls = controls.filter((control) => !isAccessible(control));
-      faults.push(...faultyControls.map((control) => ({ path, ...control })));
-    }
+    for (const name of sceneNames) faults.push(...(await listFaults(openApp, `${area}/${name}`)));
 
     assert.deepEqual(faults, []);
   });
