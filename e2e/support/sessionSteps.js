@@ -3,8 +3,6 @@
 import { tapControl } from './controls';
 import { createTranslator } from './createTranslator';
 
-export { fillField, tapControl } from './controls';
-
 const t = createTranslator('en');
 
 /** Opens the check-in from Today and gives all four ratings the value `rating`. */

@@ -102,7 +102,7 @@ export const scenes = [
       await openItemEditor({ page, t });
       await fillField(page, t('common.field.sets'), '6,5,5');
       await fillField(page, t('routine.item.repMax'), '6');
-      await fillField(page, t('routine.item.startWeight'), '1001');
+      await fillField(page, t('routine.item.startWeight.external'), '1001');
       await getButton(page, t('common.action.save')).tap();
     },
   },
