@@ -26,12 +26,18 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast, info: renderToa
 export function ToastHost() {
   const { i18n } = useAppStore();
   const toast = useSelector((state) => state.toast);
-  const { spacing } = useTheme();
+  const { spacing, tabBarHeight } = useTheme();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (toast) presentToast({ type: toast.type, message: i18n.t(toast.messageKey, toast.params) });
   }, [toast, i18n]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + spacing.sm}
+      bottomOffset={Math.max(insets.bottom, spacing.md) + tabBarHeight + spacing.sm}
+    />
+  );
 }

@@ -41,12 +41,13 @@ export function FloatingTabBar({ state, navigation, insets }) {
   );
 }
 
-function createStyles({ colors, floatingShadow, radius, spacing }) {
+function createStyles({ colors, floatingShadow, radius, spacing, tabBarHeight }) {
   return {
     container: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
     hidden: { display: 'none' },
     bar: {
       flexDirection: 'row',
+      height: tabBarHeight,
       padding: 6,
       borderRadius: radius.pill,
       borderWidth: 1,

@@ -4,7 +4,9 @@ import { AppPressable } from '../components/AppPressable';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { useStyles } from '../theme/ThemeContext';
-import { MAX_CONTROL_FONT_SCALE } from '../theme/typography';
+
+// A larger label would touch the edge of its pill on a 320-point window.
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 export function TabButton({ tab, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ export function TabButton({ tab, isSelected, onPress }) {
         variant="caption"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -40,7 +42,6 @@ function createStyles({ colors, fonts, radius }) {
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      minHeight: 50,
       borderRadius: radius.pill,
     },
     selected: { backgroundColor: colors.action },

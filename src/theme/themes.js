@@ -4,6 +4,7 @@ import { FONTS, TYPOGRAPHY } from './typography';
 const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 const RADIUS = { row: 12, button: 14, card: 16, sheet: 24, pill: 999 };
 const MIN_TARGET_SIZE = 44;
+const TAB_BAR_HEIGHT = 64;
 
 function freezeDeep(object) {
   Object.values(object)
@@ -35,6 +36,7 @@ function createTheme(name, colors) {
     fonts: FONTS,
     typography: TYPOGRAPHY,
     minTargetSize: MIN_TARGET_SIZE,
+    tabBarHeight: TAB_BAR_HEIGHT,
     floatingShadow: `0px 4px 14px ${colors.shadow}`,
   });
 }

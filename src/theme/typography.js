@@ -8,7 +8,7 @@ export const FONTS = {
 
 export const MAX_FONT_SCALE = 2;
 
-/** The cap for text in a control of fixed width, such as a tab or a stepper. */
+/** The cap for text in a control of fixed width, such as a stepper. */
 export const MAX_CONTROL_FONT_SCALE = 1.3;
 
 function createVariant(fontFamily, fontSize, lineHeight, overrides) {

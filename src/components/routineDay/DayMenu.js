@@ -41,7 +41,7 @@ export function DayMenu({ day, onOpen }) {
   const actions = [
     {
       label: t('common.action.rename'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => setOpenSheet('name'),
     },
     {

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
-import { useCompactLayout } from '../../components/useCompactLayout';
 import { useKeyboardVisibility } from '../../components/useKeyboardVisibility';
 
 /** The empty result of a search. `children` is the action that adds what is missing. */
 export function NoMatches({ filters, children }) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardVisibility();
-  const { isShort } = useCompactLayout();
   const actions = (
     <>
       {children}
@@ -24,8 +22,8 @@ export function NoMatches({ filters, children }) {
     </>
   );
 
-  // The illustration would push the actions behind the keyboard, or off a short screen.
-  if (isKeyboardVisible || isShort) {
+  // The illustration would push the actions behind the keyboard.
+  if (isKeyboardVisible) {
     return <Section title={t('library.noMatches')}>{actions}</Section>;
   }
   return (

@@ -30,7 +30,7 @@ export function StarterCard({ starterRoutine, onPress }) {
       </View>
       <View style={styles.days}>
         {starterRoutine.days.map((day) => (
-          <AppText key={day.key} variant="detail" color="textSubtle" numberOfLines={1}>
+          <AppText key={day.key} variant="detail" color="textSubtle" numberOfLines={2}>
             <AppText variant="detailStrong">{`${t(`routine.starterDays.${day.key}`)}: `}</AppText>
             {listNames(day).join(', ')}
           </AppText>
