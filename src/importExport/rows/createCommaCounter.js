@@ -29,7 +29,7 @@ export function createCommaCounter({ columns, width }) {
   const checks = Object.entries(CELL_CHECKS)
     .filter(([column]) => column in columns)
     .map(([column, isValid]) => ({ index: columns[column], isValid: memoize(isValid) }));
-  const isReordered = checks.some(({ index }, order) => index < checks[order - 1]?.index);
+  const isReordered = checks.some(({ index }, order) => index !== checks[0].index + order);
 
   function listCandidates(fields) {
     const candidates = [];
@@ -46,7 +46,7 @@ export function createCommaCounter({ columns, width }) {
     return candidates;
   }
 
-  return (fields) => {
+  function countCommas(fields) {
     const getDistance = ({ commaCount }) => Math.abs(fields.length - width - commaCount);
     const candidates = listCandidates(fields).sort((a, b) => getDistance(a) - getDistance(b));
     const completeCandidate = candidates.find(({ isComplete }) => isComplete);
@@ -56,5 +56,9 @@ export function createCommaCounter({ columns, width }) {
     // A weight in its own column has not shifted, whatever else is wrong with the row.
     const weightCell = fields[columns.weight] ?? '';
     return !isBlankField(weightCell) && isWeight(weightCell) ? 0 : candidates[0]?.commaCount;
-  };
+  }
+
+  // FitNotes never reorders its columns. A spreadsheet that did had already split the name, so the
+  // cells beside it may not be its parts.
+  return isReordered ? (fields) => (countCommas(fields) === 0 ? 0 : undefined) : countCommas;
 }
