@@ -4,15 +4,15 @@ import {
   canMergeInto,
   convertStartWeight,
   isExerciseInSessions,
-  repointSession,
 } from '../training/exerciseEdits';
+import { redirectReferences } from '../training/redirectReferences';
 import { mapItems, removeExerciseItems } from '../training/routineEdits';
 import { updateById } from '../utils/collections';
 import { createId } from '../utils/createId';
 import { toIsoString } from '../utils/time';
 import { replanActiveSession, updateActiveSession } from './activeSession';
 import { selectCatalogMatches } from './librarySelectors';
-import { selectExercisesById } from './selectors';
+import { selectData, selectExercisesById } from './selectors';
 
 /** Adds an exercise to the library and returns its id. `fields` are those of `createExercise`. */
 export function addExercise(store, fields) {
@@ -84,18 +84,12 @@ export function mergeExercises(store, { sourceId, targetId }) {
   const target = exercisesById.get(targetId);
   if (!source || !target || !canMergeInto(source, target)) return;
 
-  convertActiveStartWeights(store, source, target);
-  store.setState(({ exercises, routineDays, sessions }) => ({
-    exercises: updateById(exercises, targetId, () => ({
-      ...target,
-      note: target.note || source.note,
-    })).filter(({ id }) => id !== sourceId),
-    routineDays: mapItems(routineDays, (item) =>
-      item.exerciseId === sourceId
-        ? { ...convertStartWeight(item, source, target), exerciseId: targetId }
-        : item,
-    ),
-    sessions: sessions.map((session) => repointSession(session, sourceId, targetId)),
-  }));
+  const data = selectData(store.getState());
+  const exercises = updateById(data.exercises, targetId, () => ({
+    ...target,
+    note: target.note || source.note,
+  })).filter(({ id }) => id !== sourceId);
+  const redirects = new Map([[sourceId, { source, target }]]);
+  store.setState(redirectReferences({ ...data, exercises }, redirects));
   replanActiveSession(store);
 }

@@ -51,19 +51,3 @@ export function isExerciseInSessions(sessions, exerciseId) {
 export function canMergeInto(source, target) {
   return target.id !== source.id && !target.archived && target.isAssisted === source.isAssisted;
 }
-
-/** Returns `session` with every reference to `sourceId` replaced by `targetId`. */
-export function repointSession(session, sourceId, targetId) {
-  if (!refersToExercise(session, sourceId)) return session;
-  const repointId = (id) => (id === sourceId ? targetId : id);
-  const exercises = session.exercises.map((sessionExercise) => {
-    const exerciseId = repointId(sessionExercise.exerciseId);
-    const originalId = repointId(sessionExercise.substitutedFromId);
-    const isUnchanged =
-      exerciseId === sessionExercise.exerciseId && originalId === sessionExercise.substitutedFromId;
-    if (isUnchanged) return sessionExercise;
-    const substitutedFromId = originalId === exerciseId ? null : originalId;
-    return { ...sessionExercise, exerciseId, substitutedFromId };
-  });
-  return { ...session, exercises };
-}

@@ -1,3 +1,4 @@
+import { redirectReferences } from '../../training/redirectReferences';
 import { listItems } from '../../training/routineEdits';
 import { assignOrder, indexById } from '../../utils/collections';
 import { sortCheckIns } from '../../utils/sessionRecords';
@@ -6,7 +7,6 @@ import { countSets } from '../sessions/sessionQueries';
 import { unarchiveExercises } from '../unarchiveExercises';
 import { mergeExercises } from './mergeExercises';
 import { mergeSessions } from './mergeSessions';
-import { redirectReferences } from './redirectReferences';
 
 function getNewDays(storedDays, fileDays) {
   const storedById = indexById(storedDays);

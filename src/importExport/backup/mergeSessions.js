@@ -1,9 +1,9 @@
+import { mapSessionExercises } from '../../training/redirectReferences';
 import { isSessionExpired, toAbandonedSession } from '../../training/session/closeSession';
 import { getLoggedSetCount } from '../../training/session/progress';
 import { indexById } from '../../utils/collections';
 import { sortSessions } from '../../utils/sessionRecords';
 import { excludeStoredSessions } from '../sessions/excludeStoredSessions';
-import { mapSessionExercises } from './redirectReferences';
 
 const isActive = (session) => session.state === 'active';
 const isImported = (session) => session.source === 'import';

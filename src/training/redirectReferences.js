@@ -1,6 +1,6 @@
-import { convertStartWeight } from '../../training/exerciseEdits';
-import { mapItems } from '../../training/routineEdits';
-import { areSameElements } from '../../utils/collections';
+import { convertStartWeight } from './exerciseEdits';
+import { mapItems } from './routineEdits';
+import { areSameElements } from '../utils/collections';
 
 function redirectItem(item, redirects) {
   if (!redirects.has(item.exerciseId)) return item;
@@ -12,10 +12,12 @@ function redirectSessionExercise(sessionExercise, redirects) {
   const { exerciseId, substitutedFromId, item } = sessionExercise;
   if (!redirects.has(exerciseId) && !redirects.has(substitutedFromId)) return sessionExercise;
   const { source, target } = redirects.get(exerciseId) ?? {};
+  const newExerciseId = target?.id ?? exerciseId;
+  const originalId = redirects.get(substitutedFromId)?.target.id ?? substitutedFromId;
   return {
     ...sessionExercise,
-    exerciseId: target?.id ?? exerciseId,
-    substitutedFromId: redirects.get(substitutedFromId)?.target.id ?? substitutedFromId,
+    exerciseId: newExerciseId,
+    substitutedFromId: originalId === newExerciseId ? null : originalId,
     item: item && target ? convertStartWeight(item, source, target) : item,
   };
 }
@@ -26,7 +28,7 @@ export function mapSessionExercises(session, update) {
   return areSameElements(exercises, session.exercises) ? session : { ...session, exercises };
 }
 
-/** Points the days and sessions of `data` at the exercises that `mergeExercises` chose. */
+/** Points the days and sessions of `data` at other exercises. A redirect is `id → { source, target }`. */
 export function redirectReferences(data, allRedirects) {
   const redirects = new Map(
     [...allRedirects].filter(
