@@ -32,6 +32,12 @@ test('draws a flat line at half height', () => {
   expect(positions.map(({ y }) => y)).toEqual([middle, middle]);
 });
 
+test('limits three weeks to day ticks that leave room for a year in each label', () => {
+  const { timeTicks } = getLayout(listFlatEntries([0, 7, 14, 21]));
+
+  expect(timeTicks.map(({ dayNumber }) => dayNumber)).toEqual([0, 14]);
+});
+
 test('bridges a gap of a year with the gap path', () => {
   const { positions, gapPath } = getLayout(listFlatEntries([0, 7, 372, 379]));
 

@@ -9,6 +9,7 @@ import { useStyles } from '../../../theme/ThemeContext';
 import { getChange } from '../../../training/exerciseProgress';
 import { describeLight } from '../sessionText';
 import { useSessionLight } from '../useSessionLight';
+import { formatTopSet } from './formatTopSet';
 
 /** Its height does not depend on `point`, so the graph below stays still under the finger. */
 export function PointReadout({ point, firstPoint, metric, exercise }) {
@@ -23,12 +24,8 @@ export function PointReadout({ point, firstPoint, metric, exercise }) {
       <AppText variant="overline" color="actionText">
         {t('history.progress.topSet', { date: format.formatShortDate(session.date) })}
       </AppText>
-      <AppText
-        variant={exercise.isAssisted ? 'cardTitle' : 'title'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {format.formatSet(topSet, exercise)}
+      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        {formatTopSet(topSet, exercise, format)}
       </AppText>
       <View style={styles.details}>
         <LightDot light={light} hasLabel={false} />

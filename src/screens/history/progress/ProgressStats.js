@@ -3,28 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { StatRow } from '../../../components/StatRow';
 import { StatTile } from '../../../components/StatTile';
 import { useFormat } from '../../../i18n/useFormat';
+import { formatTopSet } from './formatTopSet';
 
 const MAX_TILE_COUNT = 3;
 
 function getRecordTile({ progress, exercise, t, format }) {
-  const { topSet } = progress.recordPoint;
-  const value = format.formatSet(topSet, exercise);
+  const value = formatTopSet(progress.recordPoint.topSet, exercise, format);
   if (progress.metric === 'reps') return { value, label: t('history.progress.mostReps') };
   if (!exercise.isAssisted) return { value, label: t('history.progress.heaviest') };
-  return {
-    value: `${format.formatWeight(topSet.weight, topSet.unit)} × ${topSet.reps}`,
-    label: t('history.progress.leastAssistance'),
-  };
+  return { value, label: t('history.progress.leastAssistance') };
 }
 
 /** Returns null for an exercise with imported sessions only: an import does not record jumps. */
 function getJumpCountTile({ progress: { sessions, jumpCount }, t, format }) {
   if (sessions.every(({ source }) => source === 'import')) return null;
-  return { value: format.formatNumber(jumpCount), label: t('history.progress.jumps') };
+  const label = t('history.progress.jumps', { count: jumpCount });
+  return { value: format.formatNumber(jumpCount), label };
 }
 
 function getSessionCountTile({ progress: { sessions }, t, format }) {
-  return { value: format.formatNumber(sessions.length), label: t('history.progress.sessions') };
+  const label = t('history.progress.sessions', { count: sessions.length });
+  return { value: format.formatNumber(sessions.length), label };
 }
 
 /** Returns null when no jump lies ahead: outside the routine, or with no assistance left. */

@@ -5,8 +5,10 @@ export const CHART_HEIGHT = 190;
 
 const MARGIN = { top: 12, bottom: 24, left: 36 };
 const PLOT_PADDING = 11;
-const TIME_LABEL_WIDTH = 72;
 const GAP_DAY_COUNT = 60;
+
+/** The width that a tick's label needs. A day of an earlier year also shows that year. */
+const TIME_LABEL_WIDTHS = { month: 72, day: 86 };
 
 /** The average distance between points from which each radius fits. Denser dots hide each other. */
 const DOT_SIZES = [
@@ -41,6 +43,13 @@ function getPaths(positions, bottom) {
   };
 }
 
+function fitTimeTicks(firstDay, lastDay, plotWidth) {
+  const getTicks = (labelWidth) =>
+    getTimeTicks(firstDay, lastDay, Math.round(plotWidth / labelWidth));
+  const ticks = getTicks(TIME_LABEL_WIDTHS.month);
+  return ticks.unit === 'month' ? ticks : getTicks(TIME_LABEL_WIDTHS.day);
+}
+
 /** Returns the geometry of a graph of `points` (one or more) that is `width` wide. */
 export function getChartLayout({ points, metric, width }) {
   const bounds = {
@@ -54,7 +63,7 @@ export function getChartLayout({ points, metric, width }) {
   const dayNumbers = points.map(({ dayNumber }) => dayNumber);
   const [firstDay, lastDay] = [Math.min(...dayNumbers), Math.max(...dayNumbers)];
   const plotWidth = bounds.right - bounds.left;
-  const timeTicks = getTimeTicks(firstDay, lastDay, Math.round(plotWidth / TIME_LABEL_WIDTH));
+  const timeTicks = fitTimeTicks(firstDay, lastDay, plotWidth);
 
   const xInterval = [bounds.left + PLOT_PADDING, bounds.right - PLOT_PADDING];
   const scaleX = createScale([firstDay, lastDay], xInterval);
