@@ -41,11 +41,11 @@ test('the next time moves on once the reminder has fired', async () => {
 
 test('adding Thursday brings a Sunday reminder forward', async () => {
   await renderSettings({ settings: SUNDAY_SETTINGS });
-  expect(screen.getByText('Next: Sun 17 Jan at 10:00')).toBeOnTheScreen();
+  expect(screen.getByText('Next: Sunday at 10:00')).toBeOnTheScreen();
 
   await pressControl('Thursday', 'checkbox');
 
-  expect(screen.getByText('Next: Thu 14 Jan at 10:00')).toBeOnTheScreen();
+  expect(screen.getByText('Next: Thursday at 10:00')).toBeOnTheScreen();
 });
 
 test('the only weekday stays checked, with an explanation', async () => {

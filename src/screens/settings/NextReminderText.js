@@ -22,13 +22,13 @@ export function NextReminderText({ time, weekdays, style }) {
   const format = useFormat();
   const now = useNow(REFRESH_INTERVAL_MS);
   const { permission, hasError } = useSelector(selectNotificationStatus);
-  const date = toLocalDate(getNextReminderTime({ time, weekdays }, now));
+  const fireAt = getNextReminderTime({ time, weekdays }, now);
 
   return (
     <AppText variant="detail" color="textSubtle" style={style}>
       {permission === 'granted' && !hasError
-        ? t(`settings.reminders.next.${getDayName(date, now)}`, {
-            date: format.formatMediumDate(date),
+        ? t(`settings.reminders.next.${getDayName(toLocalDate(fireAt), now)}`, {
+            weekday: format.formatWeekday(new Date(fireAt).getDay()),
             time: format.formatTime(time),
           })
         : t('settings.reminders.notScheduled')}
