@@ -10,6 +10,7 @@ import { chooseImportFile, SAMPLE_FILE_PATH } from '../../support/chooseImportFi
 import { getButton, openTab } from '../../support/controls';
 import { callDevControl } from '../../support/devControls';
 import { DEFAULT_NOW } from '../../support/openAppPage';
+import { pauseDeferredWork } from '../pauseDeferredWork';
 
 const SAMPLE_TEXT = readFileSync(SAMPLE_FILE_PATH, 'utf8');
 const IRREGULAR_TEXT = `${SAMPLE_TEXT}${[
@@ -119,6 +120,15 @@ export const scenes = [
     steps: [createPickStep(SAMPLE_TEXT), waitForPreview],
   },
   { name: 'preview-backup', steps: [pickBackup, waitForPreview] },
+  {
+    name: 'saving',
+    steps: [
+      ...previewSteps,
+      pauseDeferredWork,
+      createTapStep('import.preview.import'),
+      createWaitStep('import.progress.saving.title'),
+    ],
+  },
   { name: 'result', steps: resultSteps },
   { name: 'result-end', steps: [...resultSteps, scrollToEnd] },
   { name: 'result-undo', steps: [...resultSteps, createTapStep('common.action.undo')] },

@@ -1,6 +1,7 @@
 import { generateDemoHistory } from '../../../dev/demoHistory';
 import { getButton, openTab } from '../../support/controls';
 import { callDevControl } from '../../support/devControls';
+import { pauseDeferredWork } from '../pauseDeferredWork';
 
 const REMINDER_SETTINGS = {
   checkInReminder: '07:30',
@@ -57,6 +58,11 @@ export const scenes = [
   createScene('unit', [createTapStep('settings.defaultUnit')]),
   createScene('appearance', [createTapStep('settings.appearance')]),
   createScene('export', [createTapStep('settings.export.title')]),
+  createScene('export-busy', [
+    createTapStep('settings.export.title'),
+    pauseDeferredWork,
+    createTapStep('settings.export.json.title'),
+  ]),
   createScene('export-failed', [
     ({ page }) => callDevControl(page, 'setFileAccessFailing', true),
     createTapStep('settings.export.title'),
