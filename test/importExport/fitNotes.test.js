@@ -74,11 +74,14 @@ test('skips a split name whose cells were then moved with their columns', () => 
   expect(preview.skippedRows).toEqual([{ reason: 'splitName', count: 1, rowNumbers: [3] }]);
 });
 
-test('does not read a distance as reps when the distance column was moved', () => {
+test.each([
+  ['before the reps', 'Distance,Reps,Distance Unit,Time', ',5,,', ',,5.0,km,0:30:00'],
+  ['to the end', 'Reps,Distance Unit,Time,Distance', '5,,,', ',5.0,km,,0:30:00'],
+])('does not read a distance as reps when its column was moved %s', (_name, names, squat, run) => {
   const preview = previewLines([
-    'Date,Exercise,Category,Weight (kgs),Distance,Reps,Distance Unit,Time',
-    '2025-05-25,Squat,Legs,60.0,,5,,',
-    '2025-05-25,Run, easy,Cardio,,,5.0,km,0:30:00',
+    `Date,Exercise,Category,Weight (kgs),${names}`,
+    `2025-05-25,Squat,Legs,60.0,${squat}`,
+    `2025-05-25,Run, easy,Cardio,${run}`,
   ]);
 
   expect(describeSets(preview)).toEqual(['60kg×5']);

@@ -1,3 +1,4 @@
+import { getNameKey } from '../../utils/text';
 import { isBlankField } from '../csv/records';
 import { memoize } from '../memoize';
 import {
@@ -25,11 +26,13 @@ const CELL_CHECKS = {
  * name, or to undefined when no number puts every cell in its column. The surplus of fields only
  * breaks ties, because a spreadsheet adds or drops empty cells at the end of a row.
  */
-export function createCommaCounter({ columns, width }) {
+export function createCommaCounter({ columns, width, fields: columnNames }) {
   const checks = Object.entries(CELL_CHECKS)
     .filter(([column]) => column in columns)
     .map(([column, isValid]) => ({ index: columns[column], isValid: memoize(isValid) }));
-  const isReordered = checks.some(({ index }, order) => index !== checks[0].index + order);
+  const isReordered =
+    checks.some(({ index }, order) => index !== checks[0].index + order) ||
+    getNameKey(columnNames[columns.reps + 1] ?? '') !== 'distance';
 
   function listCandidates(fields) {
     const candidates = [];

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { DayNameSheet } from '../../components/routineDay/DayNameSheet';
 import { Screen } from '../../components/Screen';
 import { TitleHeader } from '../../components/TitleHeader';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { addDay } from '../../store/routineActions';
 import { selectRoutineDays } from '../../store/selectors';
 import { useAppStore, useSelector } from '../../store/StoreContext';
@@ -19,6 +20,7 @@ export function RoutineScreen({ navigation, route }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const expansion = useDayExpansion();
+  const { isNarrowForText } = useCompactLayout();
   const days = useSelector(selectRoutineDays);
   const [isBulkEditing, setIsBulkEditing] = useState(false);
   const itemCount = listItems(days).length;
@@ -35,7 +37,7 @@ export function RoutineScreen({ navigation, route }) {
         itemCount > 0 && (
           <Button
             label={t('routine.bulk.open')}
-            icon="options-outline"
+            icon={!isNarrowForText && 'options-outline'}
             variant="secondary"
             isCompact
             onPress={() => setIsBulkEditing(true)}
