@@ -15,7 +15,7 @@ export function ZoneQuestion({ exercise, zone }) {
     <Banner
       type="warning"
       icon="help-circle"
-      title={t('session.zoneQuestion.title', { zone: t(`common.zone.${zone}`).toLowerCase() })}
+      title={t('session.zoneQuestion.title', { zone: t(`common.zone.${zone}`) })}
       message={t('session.zoneQuestion.message')}
       actions={[
         { label: t('session.zoneQuestion.yes'), onPress: () => answer(true) },
