@@ -30,7 +30,7 @@ test('a skipped exercise can be taken up again from the overview', async () => {
 
   await pressControl('All exercises');
   await pressControl(/^Bench Press.*Skipped$/);
-  await pressControl('Resume exercise');
+  await pressControl('Resume this exercise');
 
   expect(readCurrentSet()).toEqual(['60', '10']);
 });
