@@ -21,7 +21,7 @@ export function DisclaimerCard() {
 
 function createStyles({ spacing }) {
   return {
-    card: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs },
+    card: { flexDirection: 'row', alignItems: 'center', marginVertical: spacing.xs },
     text: { flex: 1 },
   };
 }

@@ -17,18 +17,8 @@ export function OnboardingScreen() {
   const store = useAppStore();
   const settings = useSelector((state) => state.settings);
 
-  const footer = (
-    <>
-      <Button
-        label={t('onboarding.accept')}
-        onPress={() => updateSettings(store, { disclaimerAccepted: true })}
-      />
-      <PrivacyNote />
-    </>
-  );
-
   return (
-    <Screen hasBottomInset footer={footer}>
+    <Screen hasBottomInset>
       <OnboardingHero />
       <Section title={t('onboarding.language')}>
         <SegmentedControl
@@ -47,6 +37,12 @@ export function OnboardingScreen() {
         />
       </Section>
       <DisclaimerCard />
+      {/* Not in a pinned footer, which would cover the disclaimer at a large text size. */}
+      <Button
+        label={t('onboarding.accept')}
+        onPress={() => updateSettings(store, { disclaimerAccepted: true })}
+      />
+      <PrivacyNote />
     </Screen>
   );
 }

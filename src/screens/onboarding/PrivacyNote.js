@@ -19,15 +19,9 @@ export function PrivacyNote() {
   );
 }
 
-function createStyles({ spacing }) {
+function createStyles() {
   return {
-    note: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: 6,
-      paddingVertical: spacing.xs,
-    },
+    note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
     text: { flexShrink: 1 },
   };
 }
