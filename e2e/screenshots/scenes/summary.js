@@ -41,8 +41,22 @@ const OPTIONS_BY_SCENE_NAME = {
   first: { checkIn: { rating: 4 }, session: { setsByExerciseId: STEADY_SETS }, hasHistory: false },
 };
 
-export const scenes = Object.entries(OPTIONS_BY_SCENE_NAME).map(([name, options]) => ({
-  name,
-  data: createTodayData(options),
-  runSteps: ({ page, t }) => tapControl(page, t('today.done.viewSummary')),
-}));
+const openSummary = ({ page, t }) => tapControl(page, t('today.done.viewSummary'));
+
+export const scenes = [
+  ...Object.entries(OPTIONS_BY_SCENE_NAME).map(([name, options]) => ({
+    name,
+    data: createTodayData(options),
+    runSteps: openSummary,
+  })),
+  {
+    name: 'exercise-times',
+    data: createTodayData(OPTIONS_BY_SCENE_NAME.progress),
+    async runSteps({ page, t }) {
+      await openSummary({ page, t });
+      await page
+        .getByText(t('summary.timePerExercise'))
+        .evaluate((title) => title.scrollIntoView());
+    },
+  },
+];

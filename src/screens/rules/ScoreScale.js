@@ -24,7 +24,7 @@ export function ScoreScale() {
       {SCORE_RANGES.map(({ light, min, max }) => (
         <View key={light} accessible style={{ flex: max - min + 1 }}>
           <View style={[styles.bar, { backgroundColor: tones[light].fill }]} />
-          <AppText variant="heading" align="center">
+          <AppText variant="rowTitle" align="center">
             {format.formatRange(min, max)}
           </AppText>
           <AppText variant="detailStrong" color={light} align="center">

@@ -36,7 +36,12 @@ export function SessionHeader({ session, onOpenOverview, onFinish }) {
       <View style={styles.row}>
         <View style={styles.titles}>
           <View style={styles.row}>
-            <AppText variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+            <AppText
+              variant={isNarrowForText ? 'rowTitle' : 'heading'}
+              role="heading"
+              numberOfLines={1}
+              style={styles.title}
+            >
               {title}
             </AppText>
             {!isNarrowForText && <LightPill light={light} />}

@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SetFields } from '../../components/SetFields';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useSetFields } from '../../components/useSetFields';
 import { confirmSet, updateRow } from '../../store/setActions';
 import { useAppStore } from '../../store/StoreContext';
@@ -14,6 +15,7 @@ export function SetEditor({ row, address, exercise, name, lastText, viewProps })
   const { t } = useTranslation();
   const store = useAppStore();
   const styles = useStyles(createStyles);
+  const { isNarrowForText } = useCompactLayout();
   const fields = useSetFields({
     set: row,
     exercise,
@@ -37,7 +39,12 @@ export function SetEditor({ row, address, exercise, name, lastText, viewProps })
         )}
       </View>
       <SetFields fields={fields} />
-      <Button icon="checkmark" label={t('session.set.confirm')} onPress={handleConfirm} />
+      <Button
+        icon={isNarrowForText ? null : 'checkmark'}
+        style={styles.confirmButton}
+        label={t('session.set.confirm')}
+        onPress={handleConfirm}
+      />
     </View>
   );
 }
@@ -55,9 +62,11 @@ function createStyles({ colors, radius, spacing }) {
     header: {
       flexDirection: 'row',
       flexWrap: 'wrap',
+      alignItems: 'baseline',
       justifyContent: 'space-between',
       columnGap: spacing.sm,
       paddingHorizontal: 2,
     },
+    confirmButton: { paddingHorizontal: spacing.xs },
   };
 }

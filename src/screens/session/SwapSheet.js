@@ -7,6 +7,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { DividedList } from '../../components/DividedList';
 import { ListRow } from '../../components/ListRow';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useProgressiveItems } from '../../components/useProgressiveItems';
 import { useFormat } from '../../i18n/useFormat';
 import { skipExercise, swapExercise } from '../../store/sessionExerciseActions';
@@ -23,6 +24,7 @@ export function SwapSheet({ session, sessionExercise, exercise, isSkipping, onCl
   const store = useAppStore();
   const navigation = useNavigation();
   const { formatPlan, formatShortDate } = useFormat();
+  const { isNarrowForText } = useCompactLayout();
   const [options] = useState(() => listSwapOptions(store.getState(), sessionExercise));
   const visibleOptions = useProgressiveItems(options, INITIAL_OPTION_COUNT);
   const { name, primaryMuscle: muscle } = exercise;
@@ -35,6 +37,14 @@ export function SwapSheet({ session, sessionExercise, exercise, isSkipping, onCl
     return lastDate
       ? t('session.swap.lastUsed', { date: formatShortDate(lastDate) })
       : t('session.swap.neverUsed');
+  }
+
+  function describeOption(option) {
+    const usageText = describeUse(option);
+    const planText = formatPlan(option.rows, option.exercise);
+    return isNarrowForText
+      ? { subtitle: `${planText}\n${usageText}` }
+      : { subtitle: usageText, value: planText };
   }
 
   const openPicker = closeBefore(onClose, () =>
@@ -63,8 +73,7 @@ export function SwapSheet({ session, sessionExercise, exercise, isSkipping, onCl
           <ListRow
             key={option.exercise.id}
             title={option.exercise.name}
-            subtitle={describeUse(option)}
-            value={formatPlan(option.rows, option.exercise)}
+            {...describeOption(option)}
             onPress={closeBefore(onClose, () =>
               swapExercise(store, sessionExerciseId, option.exercise.id),
             )}

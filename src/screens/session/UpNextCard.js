@@ -36,15 +36,17 @@ export function UpNextCard({ session, current }) {
       style={styles.card}
       onPress={() => showExercise(store, next.id)}
     >
-      <View style={styles.titles}>
-        <AppText variant="overline" color="actionText">
-          {t('session.upNext')}
+      <View style={styles.texts}>
+        <View style={styles.shrink}>
+          <AppText variant="overline" color="actionText">
+            {t('session.upNext')}
+          </AppText>
+          <AppText variant="rowTitle">{exercise.name}</AppText>
+        </View>
+        <AppText variant="detail" color="textSubtle" style={styles.shrink}>
+          {numbers}
         </AppText>
-        <AppText variant="rowTitle">{exercise.name}</AppText>
       </View>
-      <AppText variant="detail" color="textSubtle" align="right" style={styles.numbers}>
-        {numbers}
-      </AppText>
       <Icon name="chevron-forward" color="textSubtle" size={18} />
     </Card>
   );
@@ -58,7 +60,14 @@ function createStyles({ spacing }) {
       gap: spacing.sm,
       paddingVertical: spacing.md,
     },
-    titles: { flex: 1 },
-    numbers: { maxWidth: '45%' },
+    texts: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+    },
+    shrink: { flexShrink: 1 },
   };
 }

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { OptionSheet } from '../../components/OptionSheet';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { selectDueDay, selectRoutineDays } from '../../store/selectors';
 import { chooseDay } from '../../store/sessionActions';
 import { useAppStore, useSelector } from '../../store/StoreContext';
@@ -13,6 +15,7 @@ export function ChangeDayButton({ dayId }) {
   const store = useAppStore();
   const days = useSelector(selectRoutineDays).filter((day) => day.items.length > 0);
   const dueDay = useSelector(selectDueDay);
+  const { isNarrowForText } = useCompactLayout();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (days.length < 2) return null;
 
@@ -21,15 +24,15 @@ export function ChangeDayButton({ dayId }) {
     const subtitle = day === dueDay ? t('today.dueDay', { exercises }) : exercises;
     return { value: day.id, label: day.name, subtitle };
   });
+  const buttonProps = { label: t('today.changeDay'), onPress: () => setIsSheetVisible(true) };
 
   return (
     <>
-      <Button
-        variant="secondary"
-        label={t('today.changeDay')}
-        isCompact
-        onPress={() => setIsSheetVisible(true)}
-      />
+      {isNarrowForText ? (
+        <IconButton icon="swap-horizontal" {...buttonProps} />
+      ) : (
+        <Button variant="secondary" isCompact {...buttonProps} />
+      )}
       <OptionSheet
         isVisible={isSheetVisible}
         title={t('today.chooseDay')}

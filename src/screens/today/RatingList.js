@@ -31,7 +31,7 @@ export function RatingList({ checkIn }) {
 
 function createStyles({ spacing }) {
   return {
-    list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: spacing.xs },
+    list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, marginTop: spacing.xs },
     rating: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   };
 }

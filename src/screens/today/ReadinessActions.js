@@ -33,7 +33,7 @@ export function ReadinessActions({ checkIn }) {
         {pains.length === 0 && (
           <>
             <Icon name="bandage-outline" color="textSubtle" size={18} />
-            <AppText variant="detailStrong" color="textSubtle">
+            <AppText variant="detailStrong" color="textSubtle" style={styles.prompt}>
               {t('today.addPain')}
             </AppText>
           </>
@@ -62,5 +62,6 @@ function createStyles({ spacing }) {
       gap: 6,
       paddingVertical: spacing.sm,
     },
+    prompt: { flex: 1 },
   };
 }
