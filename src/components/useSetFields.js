@@ -1,5 +1,5 @@
 import { LIMITS } from '../constants/limits';
-import { stepWeight } from '../training/weights';
+import { stepExerciseWeight } from '../training/plates';
 import { useNumberField } from './useNumberField';
 
 /**
@@ -11,7 +11,7 @@ export function useSetFields({ set, exercise, onChange }) {
   const weightField = useNumberField({
     initialValue: set.weight,
     limit: LIMITS.weight,
-    getSteppedValue: (weight, direction) => stepWeight(weight, exercise.increment, direction),
+    getSteppedValue: (weight, direction) => stepExerciseWeight(weight, exercise, direction),
     onChange: (weight) => onChange?.({ weight }),
   });
   const repsField = useNumberField({

@@ -8,6 +8,9 @@ export function isRedFirstTime({ code, params }) {
 function getMessageName({ code, params }, exercise) {
   if (isRedFirstTime({ code, params })) return 'variant.redFirstTime';
   if (!JUMP_CODES.includes(code)) return code;
+  if (code === 'jump' && params.hasMixedWeights) {
+    return exercise.isAssisted ? 'variant.jumpMixedAssisted' : 'variant.jumpMixed';
+  }
   if (exercise.isAssisted) return `variant.${code}Assisted`;
   return params.weight === 0 ? `variant.${code}Unloaded` : code;
 }

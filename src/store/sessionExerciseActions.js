@@ -15,7 +15,7 @@ import {
   updateActiveSession,
   withExercise,
 } from './activeSession';
-import { selectActiveSession, selectRoutineItems } from './selectors';
+import { selectActiveSession, selectExercisesById, selectRoutineItems } from './selectors';
 import { createSubstitute } from './substitutes';
 
 function toSkipped(sessionExercise) {
@@ -43,9 +43,15 @@ export function answerJump(store, sessionExerciseId, isAccepted) {
   );
 }
 
+/** Returns `sessionExercise` as Train light would make it. */
+export function planTrainingLight(state, sessionExercise) {
+  const exercise = selectExercisesById(state).get(sessionExercise.exerciseId);
+  return replanExercise(state, markTrainingLight(sessionExercise, exercise));
+}
+
 export function trainLight(store, sessionExerciseId) {
-  updateActiveExercise(store, sessionExerciseId, (current, exercise, state) =>
-    replanExercise(state, markTrainingLight(current, exercise)),
+  updateActiveExercise(store, sessionExerciseId, (current, _exercise, state) =>
+    planTrainingLight(state, current),
   );
 }
 

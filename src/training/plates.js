@@ -1,3 +1,5 @@
+import { roundToIncrement, stepWeight } from './weights';
+
 const BARBELLS = {
   kg: { barWeight: 20, plates: [25, 20, 15, 10, 5, 2.5, 1.25] },
   lb: { barWeight: 45, plates: [45, 35, 25, 10, 5, 2.5] },
@@ -19,4 +21,14 @@ export function getPlatesPerSide(weight, unit) {
     }
   }
   return { barWeight, plates: remainder === 0 ? plates : null };
+}
+
+/** Steps the weight of `exercise` by its increment. A barbell's first step up is the empty bar. */
+export function stepExerciseWeight(weight, { equipment, unit, increment, isAssisted }, direction) {
+  const isFirstBarbellStep =
+    equipment === 'barbell' && !isAssisted && weight === 0 && direction > 0;
+  const steppedWeight = stepWeight(weight, increment, direction);
+  return isFirstBarbellStep
+    ? Math.max(steppedWeight, roundToIncrement(BARBELLS[unit].barWeight, increment))
+    : steppedWeight;
 }

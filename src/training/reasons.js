@@ -43,7 +43,9 @@ function getTopOfRangeReason({ item, exercise, usualRows, earnedRows, wasVeryHea
     );
   const weight = getChangedTopWeight(usualRows);
   const jumpWeight = getChangedTopWeight(earnedRows);
-  return { code: 'jump', params: { repMin, repMax, weight, jumpWeight, unit: exercise.unit } };
+  const params = { repMin, repMax, weight, jumpWeight, unit: exercise.unit };
+  const hasMixedWeights = usualRows.some((row) => row.weight !== weight);
+  return { code: 'jump', params: hasMixedWeights ? { ...params, hasMixedWeights } : params };
 }
 
 function isWeightRestored({ latestPerformance, item, exercise, rows }) {

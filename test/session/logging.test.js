@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildTwoExerciseData } from '../support/builders';
+import { buildData, buildTwoExerciseData } from '../support/builders';
 import { pressControl, typeInField } from '../support/controls';
 import {
   chooseMenuAction,
@@ -72,6 +72,37 @@ test('a confirmed set can be corrected', async () => {
   await pressControl('Save');
 
   expect(screen.getByText('60 kg × 7')).toBeOnTheScreen();
+});
+
+test('a corrected weight carries to the current set', async () => {
+  await openSession({ data });
+  await confirmSets(1);
+
+  await pressControl(/^Set 1 done/);
+  await typeInField('Weight', '62.5');
+  await pressControl('Save');
+
+  expect(readCurrentSet()).toEqual(['62.5', '9']);
+});
+
+test('the first step up from an empty barbell weight is the 20 kg bar', async () => {
+  await openSession({ data: buildData() });
+
+  await pressControl('Increase Weight');
+
+  expect(readCurrentSet()).toEqual(['20', '8']);
+});
+
+test('the light version on offer halves the 24 kg typed on a first day', async () => {
+  await openSession({ data: buildData() });
+  await typeInField('Weight', '24');
+
+  await chooseMenuAction('Something hurts');
+  await pressControl('Shoulder', 'checkbox');
+  await pressControl(/^Shoulder: Sharp/, 'radio');
+  await pressControl("Update today's plan");
+
+  expect(screen.getByText(/3 × 12 · 12.5 kg/)).toBeOnTheScreen();
 });
 
 test('closing a changed set asks before the change is lost', async () => {

@@ -1,5 +1,12 @@
 import { getPendingRows } from '../../src/training/session/progress';
-import { getActiveSession, logSets, saveRatings, startTraining } from '../support/sessionDriver';
+import { buildData } from '../support/builders';
+import {
+  getActiveSession,
+  logSet,
+  logSets,
+  saveRatings,
+  startTraining,
+} from '../support/sessionDriver';
 
 function getPendingBenchRows(store) {
   return getPendingRows(getActiveSession(store).exercises[0]);
@@ -22,4 +29,13 @@ test('an exercise completed at the red weight stays complete on a yellow check-i
   saveRatings(store, 3);
 
   expect(getPendingBenchRows(store)).toEqual([]);
+});
+
+test('a set that returns on a first day takes the 24 kg typed today', async () => {
+  const store = await startTraining({ data: buildData(), rating: 2 });
+  logSet(store, { weight: 24 });
+
+  saveRatings(store, 3);
+
+  expect(getPendingBenchRows(store)).toMatchObject([{ weight: 24 }, { weight: 24 }]);
 });

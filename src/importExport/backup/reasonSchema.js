@@ -32,6 +32,7 @@ const ParamsSchema = v.partial(
     weight: SuggestedWeightSchema,
     jumpWeight: SuggestedWeightSchema,
     unit: UnitSchema,
+    hasMixedWeights: v.boolean(),
     change: v.picklist(RED_CHANGES),
     zones: v.array(ZoneSchema),
   }),

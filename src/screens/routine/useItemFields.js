@@ -4,8 +4,9 @@ import { useNumberField } from '../../components/useNumberField';
 import { LIMITS } from '../../constants/limits';
 import { DEFAULT_ITEM } from '../../constants/records';
 import { REST_ADJUSTMENT_SEC } from '../../constants/rules';
+import { stepExerciseWeight } from '../../training/plates';
 import { isChangedBy } from '../../training/routineEdits';
-import { convertToExerciseUnit, stepWeight } from '../../training/weights';
+import { convertToExerciseUnit } from '../../training/weights';
 
 function stepRest(restSec, direction) {
   // A field that is still empty steps from 0.
@@ -42,7 +43,7 @@ function useStartWeightField(item, exercise) {
     initialValue: item.startWeight,
     limit: LIMITS.weight,
     isOptional: true,
-    getSteppedValue: (weight, direction) => stepWeight(weight, exercise.increment, direction),
+    getSteppedValue: (weight, direction) => stepExerciseWeight(weight, exercise, direction),
   });
 
   // The exercise editor can change the unit while this form is open beneath it.

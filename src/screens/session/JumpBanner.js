@@ -16,8 +16,9 @@ export function JumpBanner({ sessionExercise, exercise }) {
   const store = useAppStore();
   const styles = useStyles(createStyles);
   const format = useFormat();
-  const { repMin, repMax, weight, unit } = sessionExercise.reason.params;
-  const suffix = weight === 0 ? 'Unloaded' : '';
+  const { repMin, repMax, weight, unit, hasMixedWeights } = sessionExercise.reason.params;
+  const isUnloaded = weight === 0;
+  const messageName = isUnloaded || hasMixedWeights ? 'messageWithoutWeight' : 'message';
 
   function handleAnswer(isAccepted) {
     answerJump(store, sessionExercise.id, isAccepted);
@@ -33,7 +34,7 @@ export function JumpBanner({ sessionExercise, exercise }) {
         </AppText>
       </View>
       <AppText variant="detail" color="textSubtle">
-        {t(`session.jump.message${suffix}`, {
+        {t(`session.jump.${messageName}`, {
           repMin,
           repMax,
           weight: format.formatLoad(weight, exercise, unit),
@@ -49,7 +50,9 @@ export function JumpBanner({ sessionExercise, exercise }) {
         <Button
           variant="surface"
           isCompact
-          label={t(`session.jump.keep${suffix}`, { weight: format.formatWeight(weight, unit) })}
+          label={t(isUnloaded ? 'session.jump.keepUnloaded' : 'session.jump.keep', {
+            weight: format.formatWeight(weight, unit),
+          })}
           onPress={() => handleAnswer(false)}
         />
       </ButtonRow>

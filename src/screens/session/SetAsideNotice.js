@@ -4,13 +4,14 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { describeZones } from '../../i18n/describeReason';
 import { useFormat } from '../../i18n/useFormat';
-import { trainLight } from '../../store/sessionExerciseActions';
+import { planTrainingLight, trainLight } from '../../store/sessionExerciseActions';
 import { useAppStore } from '../../store/StoreContext';
 
-export function SetAsideNotice({ sessionExercise, exercise, plan }) {
+export function SetAsideNotice({ sessionExercise, exercise }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const { formatPlan } = useFormat();
+  const lightRows = planTrainingLight(store.getState(), sessionExercise).targets;
   const zones = describeZones(sessionExercise.reason.params.zones, t);
 
   return (
@@ -27,11 +28,9 @@ export function SetAsideNotice({ sessionExercise, exercise, plan }) {
           },
         ]}
       />
-      {Boolean(plan.trainLightRows) && (
-        <AppText variant="detail" color="textSubtle" align="center">
-          {t('session.setAside.lightPlan', { plan: formatPlan(plan.trainLightRows, exercise) })}
-        </AppText>
-      )}
+      <AppText variant="detail" color="textSubtle" align="center">
+        {t('session.setAside.lightPlan', { plan: formatPlan(lightRows, exercise) })}
+      </AppText>
     </>
   );
 }

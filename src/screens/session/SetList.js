@@ -28,7 +28,7 @@ export const SetList = memo(function SetList({
   const store = useAppStore();
   const { formatNumber, formatSet } = useFormat();
   const [editedSetId, setEditedSetId] = useState(null);
-  const { rows, targets } = sessionExercise;
+  const { rows, sets, targets } = sessionExercise;
   const editedSet = findSet(sessionExercise, editedSetId);
 
   const [nextRow] = canLog ? getPendingRows(sessionExercise) : [];
@@ -54,8 +54,8 @@ export const SetList = memo(function SetList({
     if (!set && !canLog) return null;
     const rowProps = { exercise, name: getName(row), lastText: describeLastSet(row) };
     if (row === currentRow) {
-      // The editor holds typed text, so it starts afresh when the plan rewrites its row.
-      const key = JSON.stringify([row.id, row.unit, targets]);
+      // The editor holds typed text, so it starts afresh when the plan or a correction rewrites its row.
+      const key = JSON.stringify([row.id, row.unit, targets, sets.map(({ weight }) => weight)]);
       return (
         <SetEditor
           key={key}

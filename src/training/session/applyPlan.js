@@ -48,8 +48,11 @@ function retargetRows(sessionExercise, targets, exercise) {
     if (targetIndex !== null && targetIndex >= targets.length) return [];
     return [retargetRow(row, { oldTargets, targets, exercise })];
   });
+  // A target without a weight takes the one that the lifter typed today.
+  const lastRow = keptRows.findLast((row) => row.kind === 'working' && row.weight !== null);
+  const typedWeight = lastRow ? convertToExerciseUnit(lastRow, exercise) : null;
   const addedRows = targets
-    .map((target, targetIndex) => ({ ...target, targetIndex }))
+    .map(({ weight, reps }, targetIndex) => ({ weight: weight ?? typedWeight, reps, targetIndex }))
     .slice(oldTargets.length)
     .filter(({ targetIndex }) => !keptRows.some((row) => row.targetIndex === targetIndex))
     .map((row) => ({ id: createId(), kind: 'working', unit: exercise.unit, ...row }));

@@ -1,5 +1,6 @@
 // Each function takes an exercise of the active session and returns its new value.
 
+import { updateById } from '../../utils/collections';
 import { createId } from '../../utils/createId';
 import { getWarmupRow } from '../warmup';
 import { convertToExerciseUnit } from '../weights';
@@ -24,22 +25,27 @@ function withRowsAndSets(sessionExercise, rows, sets) {
   };
 }
 
-/** Changes an unconfirmed row. A new weight carries to the later rows that had the old one. */
-export function changeRow(sessionExercise, rowId, changes) {
-  const pendingRows = getPendingRows(sessionExercise);
-  const index = pendingRows.findIndex((row) => row.id === rowId);
-  if (index === -1) return sessionExercise;
+/** Applies `changes` to a row. A new weight carries to the later pending rows that had the old one. */
+function getChangedRows(sessionExercise, rowId, changes) {
+  const index = sessionExercise.rows.findIndex((row) => row.id === rowId);
+  const changedRow = sessionExercise.rows[index];
+  const isFollower = (row) =>
+    row.kind === changedRow.kind &&
+    row.weight === changedRow.weight &&
+    row.unit === changedRow.unit &&
+    !findSet(sessionExercise, row.id);
 
-  const { kind, weight: oldWeight } = pendingRows[index];
-  const { weight = oldWeight } = changes;
-  const followers = pendingRows
-    .slice(index + 1)
-    .filter((row) => row.kind === kind && row.weight === oldWeight);
-  const rows = sessionExercise.rows.map((row) => {
-    if (row.id === rowId) return { ...row, ...changes };
-    return followers.includes(row) ? { ...row, weight } : row;
+  return sessionExercise.rows.map((row, rowIndex) => {
+    if (row === changedRow) return { ...row, ...changes };
+    const isCarried = 'weight' in changes && rowIndex > index && isFollower(row);
+    return isCarried ? { ...row, weight: changes.weight } : row;
   });
-  return { ...sessionExercise, rows };
+}
+
+/** Changes an unconfirmed row. */
+export function changeRow(sessionExercise, rowId, changes) {
+  if (!getPendingRows(sessionExercise).some((row) => row.id === rowId)) return sessionExercise;
+  return { ...sessionExercise, rows: getChangedRows(sessionExercise, rowId, changes) };
 }
 
 export function confirmRow(sessionExercise, rowId, confirmedAt) {
@@ -54,10 +60,15 @@ export function unconfirmRow(sessionExercise, rowId) {
   return withRowsAndSets(sessionExercise, sessionExercise.rows, sets);
 }
 
+/** Only the correction of the last set carries to the pending rows. */
 export function correctSet(sessionExercise, rowId, { weight, reps }) {
-  const correct = (entry) => (entry.id === rowId ? { ...entry, weight, reps } : entry);
+  const correct = (entry) => ({ ...entry, weight, reps });
   const { rows, sets } = sessionExercise;
-  return withRowsAndSets(sessionExercise, rows.map(correct), sets.map(correct));
+  const correctedRows =
+    sets.at(-1)?.id === rowId
+      ? getChangedRows(sessionExercise, rowId, { weight, reps })
+      : updateById(rows, rowId, correct);
+  return withRowsAndSets(sessionExercise, correctedRows, updateById(sets, rowId, correct));
 }
 
 /** Removes an unconfirmed row. `plannedSets` stays, so fewer sets cannot earn a jump. */

@@ -14,7 +14,7 @@ export function PastSetForm({ set, exercise, onSave, onDelete }) {
   const { t } = useTranslation();
   // A set keeps the unit that it was logged in, so it steps by an increment of that unit.
   const increment = getFollowingIncrement(exercise, { ...exercise, unit: set.unit });
-  const fields = useSetFields({ set, exercise: { ...exercise, increment } });
+  const fields = useSetFields({ set, exercise: { ...exercise, unit: set.unit, increment } });
   const [kind, setKind] = useState(set.kind);
 
   function submitForm() {
