@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconBadge } from '../../components/IconBadge';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { UNITS } from '../../constants/exercise';
 import { useFormat } from '../../i18n/useFormat';
 import { useStyles } from '../../theme/ThemeContext';
@@ -32,6 +33,7 @@ export function QuestionStep({ question, fileName, onAnswer }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles(createStyles);
+  const { isShort } = useCompactLayout();
   const { code, params } = question;
 
   const choices = listChoices(question, t, format).map(({ value, label, example }) => (
@@ -54,7 +56,7 @@ export function QuestionStep({ question, fileName, onAnswer }) {
   return (
     <StepScreen fileName={fileName}>
       <View style={styles.question}>
-        <IconBadge icon={QUESTION_ICONS[code]} size={64} />
+        {!isShort && <IconBadge icon={QUESTION_ICONS[code]} size={64} />}
         <AppText variant="cardTitle" role="heading" align="center">
           {t(`import.question.${code}.title`)}
         </AppText>

@@ -9,6 +9,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useCompactLayout } from '../../components/useCompactLayout';
 import { useExport } from '../../components/useExport';
 import { useFormat } from '../../i18n/useFormat';
 import { selectData } from '../../store/selectors';
@@ -30,6 +31,7 @@ export function DeleteDataScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles(createStyles);
+  const { isNarrow } = useCompactLayout();
   const data = useSelector(selectData);
   const isIncomplete = useSelector(selectHasUnreadableData);
   const date = useLastExportDate();
@@ -42,7 +44,7 @@ export function DeleteDataScreen() {
       footer={<DeleteConfirmation isDisabled={isExporting} />}
     >
       <Card tone="red" style={styles.warning}>
-        <IconBadge icon="trash-outline" tone="red" />
+        {!isNarrow && <IconBadge icon="trash-outline" tone="red" />}
         <View style={styles.texts}>
           <AppText variant="rowTitle">{t('settings.delete.warning')}</AppText>
           <AppText variant="detail" color="textSubtle">

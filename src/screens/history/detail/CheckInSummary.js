@@ -9,10 +9,19 @@ import { RATING_NAMES } from '../../../constants/rules';
 import { useStyles } from '../../../theme/ThemeContext';
 import { joinDetails } from '../../../utils/text';
 
+/** The ratings wrap in pairs, so that none stands alone on a line. */
+const RATING_PAIRS = [RATING_NAMES.slice(0, 2), RATING_NAMES.slice(2)];
+
 export function CheckInSummary({ checkIn }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { light, pains, skipped } = checkIn;
+
+  const renderRating = (name) => (
+    <AppText key={name} variant="detail" color="textSubtle">
+      {t(`common.rating.${name}`)} <AppText variant="detailStrong">{checkIn[name]}</AppText>
+    </AppText>
+  );
 
   return (
     <View style={styles.summary}>
@@ -28,11 +37,10 @@ export function CheckInSummary({ checkIn }) {
             </AppText>
           ) : (
             <View style={styles.ratings}>
-              {RATING_NAMES.map((name) => (
-                <AppText key={name} variant="detail" color="textSubtle">
-                  {t(`common.rating.${name}`)}{' '}
-                  <AppText variant="detailStrong">{checkIn[name]}</AppText>
-                </AppText>
+              {RATING_PAIRS.map((names) => (
+                <View key={names[0]} style={styles.ratings}>
+                  {names.map(renderRating)}
+                </View>
               ))}
             </View>
           )}
@@ -58,7 +66,7 @@ function createStyles({ spacing }) {
     summary: { gap: spacing.md, paddingVertical: spacing.lg },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     texts: { flex: 1 },
-    ratings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+    ratings: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
     pains: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   };
 }

@@ -7,17 +7,23 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
+import { useCompactLayout } from '../../../components/useCompactLayout';
 import { useFormat } from '../../../i18n/useFormat';
 import { useStyles } from '../../../theme/ThemeContext';
+import { MAX_CONTROL_FONT_SCALE } from '../../../theme/typography';
 import { CalendarGrid } from './CalendarGrid';
 import { CalendarLegend } from './CalendarLegend';
 import { MonthSheet } from './MonthSheet';
+
+/** The largest scale at which "Septiembre de 2026" fits between the arrows of a narrow window. */
+const MAX_NARROW_TITLE_SCALE = 1.1;
 
 /** Shows `months[monthIndex]`. The arrows pass over the months without a session. */
 export function CalendarCard({ months, monthIndex, onChangeMonth, onOpenSession }) {
   const { t } = useTranslation();
   const { formatMonthTitle } = useFormat();
   const styles = useStyles(createStyles);
+  const { isNarrow } = useCompactLayout();
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const { month, sessions } = months[monthIndex];
 
@@ -41,7 +47,12 @@ export function CalendarCard({ months, monthIndex, onChangeMonth, onOpenSession 
           style={styles.monthButton}
           onPress={() => setIsChoosingMonth(true)}
         >
-          <AppText variant="rowTitle" align="center" style={styles.monthTitle}>
+          <AppText
+            variant="rowTitle"
+            align="center"
+            maxFontSizeMultiplier={isNarrow ? MAX_NARROW_TITLE_SCALE : MAX_CONTROL_FONT_SCALE}
+            style={styles.monthTitle}
+          >
             {formatMonthTitle(month)}
           </AppText>
           <Icon name="caret-down" color="actionText" size={12} />
