@@ -30,7 +30,7 @@ test('lists the exercises that the lifter already has', async () => {
 test('names the reason and the number of a skipped row', async () => {
   await pickFile({ text: `${PUSH_PULL_CSV}\n2027-01-06 18:00:00,Pull,Shrug,1,4274,8` });
 
-  expect(await screen.findByText('Weight not from 0 to 1000')).toBeOnTheScreen();
+  expect(await screen.findByText('Weight must be 0 to 1000')).toBeOnTheScreen();
   expect(screen.getByText('Row 14')).toBeOnTheScreen();
 });
 
