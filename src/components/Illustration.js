@@ -7,13 +7,14 @@ const HEIGHT = 160;
 
 const DRAWINGS = {
   routine: RoutineDrawing,
+  done: DoneDrawing,
   history: HistoryDrawing,
   search: SearchDrawing,
   import: ImportDrawing,
   error: ErrorDrawing,
 };
 
-/** `name` is 'routine', 'history', 'search', 'import' or 'error'. */
+/** `name` is a key of DRAWINGS. */
 export function Illustration({ name, width = WIDTH }) {
   const { colors } = useTheme();
   const Drawing = DRAWINGS[name];
@@ -48,7 +49,7 @@ function Badge({ x, y, fill, stroke, symbol }) {
   );
 }
 
-function RoutineDrawing({ colors }) {
+function RoutineDrawing({ colors, symbol = 'M-8 0h16M0 -8v16' }) {
   return (
     <>
       <Panel colors={colors} x={54} y={24} width={92} height={116} />
@@ -57,15 +58,13 @@ function RoutineDrawing({ colors }) {
       <Circle cx={74} cy={84} r={7} fill={colors.yellowFill} />
       <Circle cx={74} cy={110} r={7} fill={colors.redFill} />
       <Path d="M92 58h38M92 84h28M92 110h20" stroke={colors.outline} strokeWidth={8} />
-      <Badge
-        x={146}
-        y={124}
-        fill={colors.action}
-        stroke={colors.onAction}
-        symbol="M-8 0h16M0 -8v16"
-      />
+      <Badge x={146} y={124} fill={colors.action} stroke={colors.onAction} symbol={symbol} />
     </>
   );
+}
+
+function DoneDrawing({ colors }) {
+  return <RoutineDrawing colors={colors} symbol="M-8 1l5 5l11 -11" />;
 }
 
 function HistoryDrawing({ colors }) {

@@ -16,6 +16,8 @@ export function SessionTotals({ session }) {
   const exercisesById = useSelector(selectExercisesById);
   const unit = useSelector((state) => state.settings.defaultUnit);
   const duration = getSessionDuration(session);
+  const setCount = getLoggedSetCount(session);
+  const repCount = getSessionRepCount(session);
   const volume = Math.round(getSessionVolume(session, exercisesById, unit));
 
   return (
@@ -23,13 +25,13 @@ export function SessionTotals({ session }) {
       {duration !== null && (
         <StatTile label={t('summary.totalTime')} value={formatDuration(duration)} />
       )}
-      <StatTile label={t('common.field.sets')} value={formatNumber(getLoggedSetCount(session))} />
+      <StatTile label={t('summary.setCount', { count: setCount })} value={formatNumber(setCount)} />
       {volume > 0 ? (
         <StatTile label={t('summary.volume', { unit })} value={formatNumber(volume)} />
       ) : (
         <StatTile
-          label={t('common.field.reps')}
-          value={formatNumber(getSessionRepCount(session))}
+          label={t('summary.repCount', { count: repCount })}
+          value={formatNumber(repCount)}
         />
       )}
     </StatRow>

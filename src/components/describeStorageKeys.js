@@ -15,7 +15,7 @@ export function describeStorageKeys(keys, { t, format }) {
       const months = [...new Set(subjectKeys.map(getKeyMonth))];
       return t(`storage.subject.${subject}`, {
         count: months.length,
-        month: months[0] && format.formatMonthTitle(months[0]),
+        month: months[0] && format.formatMonth(months[0]),
       });
     })
     .join(', ');

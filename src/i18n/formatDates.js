@@ -34,6 +34,10 @@ export function createDateFormats({ locale, firstWeekday, today }) {
     });
   }
 
+  function formatMonth(month) {
+    return formatCalendarDate(month, { month: 'long', year: 'numeric' });
+  }
+
   return {
     /** "Monday 11 January" */
     formatLongDate: (date) => capitalizeText(formatDay(date, { weekday: 'long', month: 'long' })),
@@ -43,8 +47,9 @@ export function createDateFormats({ locale, firstWeekday, today }) {
     /** "11 Jan" */
     formatShortDate: (date) => formatDay(date, { month: 'short' }),
     /** From YYYY-MM or a date: "December 2026" */
-    formatMonthTitle: (month) =>
-      capitalizeText(formatCalendarDate(month, { month: 'long', year: 'numeric' })),
+    formatMonthTitle: (month) => capitalizeText(formatMonth(month)),
+    /** The same inside a sentence, where Spanish has no capital. */
+    formatMonth,
     /** From YYYY-MM or a date: "Dec" */
     formatShortMonth: (month) => formatCalendarDate(month, { month: 'short' }),
     /** `weekday` 0 is Sunday; `width` is 'long', 'short' or 'narrow'. */

@@ -6,7 +6,7 @@ import { renderSettings } from './settingsDriver';
 test('a backup is shared, and Settings shows its date', async () => {
   const { files } = await renderSettings();
 
-  await pressControl('Export, Never');
+  await pressControl('Export, No backup');
   await pressControl(/^Full backup/);
 
   expect(files.sharedFiles).toMatchObject([{ name: 'setlight-backup-2027-01-11.json' }]);
@@ -16,7 +16,7 @@ test('a backup is shared, and Settings shows its date', async () => {
 test('the spreadsheet choice shares a CSV file', async () => {
   const { files } = await renderSettings();
 
-  await pressControl('Export, Never');
+  await pressControl('Export, No backup');
   await pressControl(/^Spreadsheet/);
 
   expect(files.sharedFiles).toMatchObject([{ mimeType: 'text/csv' }]);
@@ -25,7 +25,7 @@ test('the spreadsheet choice shares a CSV file', async () => {
 test('the sheet is busy until the share sheet closes', async () => {
   await renderSettings({ services: { files: { shareFile: () => new Promise(() => {}) } } });
 
-  await pressControl('Export, Never');
+  await pressControl('Export, No backup');
   await pressControl(/^Full backup/);
 
   expect(screen.getByRole('button', { name: /^Full backup/ })).toBeBusy();
@@ -36,7 +36,7 @@ test('a failure shows a toast and leaves the sheet open for another try', async 
   const { files } = await renderSettings();
   files.setFailing(true);
 
-  await pressControl('Export, Never');
+  await pressControl('Export, No backup');
   await pressControl(/^Full backup/);
 
   expect(await screen.findByText(/^Could not export/)).toBeOnTheScreen();

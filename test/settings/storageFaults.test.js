@@ -91,7 +91,7 @@ describe('an unreadable month', () => {
   test('warns that an export lacks it', async () => {
     await renderDamagedSettings(failMonth);
 
-    await pressControl('Export, Never');
+    await pressControl('Export, No backup');
 
     expect(screen.getByText(/will be missing from an export/)).toBeOnTheScreen();
   });

@@ -28,7 +28,7 @@ export function ExerciseReviewScreen({ navigation }) {
         footer={<Button label={t('common.action.done')} onPress={() => navigation.goBack()} />}
       >
         <EmptyState
-          illustration="routine"
+          illustration="done"
           title={t('import.review.done.title')}
           message={t('import.review.done.message')}
         />
