@@ -55,7 +55,7 @@ export function ExerciseList() {
         </CardListItem>
       )}
       initialNumToRender={10}
-      windowSize={7}
+      windowSize={5}
       ListHeaderComponentStyle={styles.search}
       ListHeaderComponent={
         <SearchField label={t('history.exercises.search')} value={query} onChangeText={setQuery} />

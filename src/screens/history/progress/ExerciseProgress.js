@@ -56,8 +56,8 @@ export function ExerciseProgress({ exercise }) {
             />
           </CardListItem>
         )}
-        initialNumToRender={5}
-        windowSize={7}
+        initialNumToRender={3}
+        windowSize={5}
         ListHeaderComponentStyle={styles.overview}
         ListHeaderComponent={
           <>

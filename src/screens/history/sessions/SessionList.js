@@ -48,7 +48,7 @@ export function SessionList() {
     <ScreenList
       data={rows}
       renderItem={renderRow}
-      initialNumToRender={7}
+      initialNumToRender={5}
       windowSize={7}
       ListHeaderComponentStyle={styles.calendar}
       ListHeaderComponent={
