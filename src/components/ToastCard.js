@@ -48,7 +48,7 @@ function createStyles({ colors, floatingShadow, isDark, radius, spacing }) {
       paddingHorizontal: spacing.lg,
       borderRadius: radius.card,
       borderWidth: 1,
-      borderColor: colors.outline,
+      borderColor: colors.outlineStrong,
       backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
       boxShadow: floatingShadow,
     },
