@@ -1,12 +1,6 @@
 const JUMP_CODES = ['jump', 'jumpAccepted', 'jumpKept'];
 
-/** A red reason has `repMin` only when the lifter has yet to choose the weight. */
-export function isRedFirstTime({ code, params }) {
-  return code === 'red' && 'repMin' in params;
-}
-
 function getMessageName({ code, params }, exercise) {
-  if (isRedFirstTime({ code, params })) return 'variant.redFirstTime';
   if (!JUMP_CODES.includes(code)) return code;
   if (code === 'jump' && params.hasMixedWeights) {
     return exercise.isAssisted ? 'variant.jumpMixedAssisted' : 'variant.jumpMixed';

@@ -10,7 +10,6 @@ import {
   REPS_IN_RESERVE,
   TRAIN_LIGHT_PERCENT,
 } from '../constants/rules';
-import { isRedFirstTime } from './describeReason';
 
 /** The engine's thresholds, under the names that the messages of `rules` use. */
 export const RULE_PARAMS = {
@@ -29,13 +28,14 @@ export const RULE_PARAMS = {
 
 /** Returns the keys of the sentences under `rules.applied` that explain `reason`. */
 function getSentenceKeys({ code, params }, exercise) {
-  if (isRedFirstTime({ code, params })) return ['red.firstTime', 'chooseWeight'];
   const jumpKey = exercise.isAssisted ? 'jumpAssisted' : 'jump';
   switch (code) {
     case 'red':
       return [`red.${params.change}`, 'baselineKept'];
     case 'redJumpWaits':
       return [`red.${params.change}`, 'jumpWaits'];
+    case 'redChooseWeight':
+      return ['red.firstTime', 'chooseWeight'];
     case 'jump':
     case 'jumpAccepted':
       return [jumpKey];

@@ -15,7 +15,7 @@ function getRedReason(facts) {
   if (facts.rows[0].weight === null) {
     const firstTimeReason = getFirstTimeReason(facts);
     if (change === 'none') return firstTimeReason;
-    return { code: 'red', params: { change, ...firstTimeReason.params } };
+    return { code: 'redChooseWeight', params: { change, ...firstTimeReason.params } };
   }
   return { code: facts.earnedRows ? 'redJumpWaits' : 'red', params: { change } };
 }

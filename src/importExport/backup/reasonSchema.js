@@ -21,6 +21,7 @@ export const REASON_PARAM_NAMES = {
   weightLimit: ['repMax'],
   red: ['change'],
   redJumpWaits: ['change'],
+  redChooseWeight: ['change', 'repMin'],
   setAside: ['zones'],
   trainLight: ['zones'],
 };
