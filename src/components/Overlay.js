@@ -1,20 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '../theme/ThemeContext';
 import { Portal } from './Portal';
 import { useAnimatedNumber } from './useAnimatedNumber';
+import { useAnnouncement } from './useAnnouncement';
 
 const ENTER_DURATION_MS = 200;
 const ENTER_OFFSET = 48;
@@ -31,9 +24,7 @@ export function Overlay(props) {
     Keyboard.dismiss();
   }, []);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(props.label);
-  }, [props.label]);
+  useAnnouncement(props.label);
 
   useEffect(() => navigation?.addListener('blur', () => closeOverlay()), [navigation]);
 

@@ -1,3 +1,4 @@
+import { getReferencedExerciseIds } from '../training/exerciseEdits';
 import { listItems } from '../training/routineEdits';
 import { assignOrder, indexById, unionById } from '../utils/collections';
 import { sortCheckIns, sortSessions } from '../utils/sessionRecords';
@@ -53,12 +54,7 @@ function revertRoutineDays(snapshots, sessions) {
 }
 
 function revertExercises(snapshots, { sessions, routineDays }) {
-  const usedIds = new Set(listItems(routineDays).map(({ exerciseId }) => exerciseId));
-  for (const { exerciseId, substitutedFromId } of sessions.flatMap(
-    (session) => session.exercises,
-  )) {
-    usedIds.add(exerciseId).add(substitutedFromId);
-  }
+  const usedIds = getReferencedExerciseIds({ routineDays, sessions });
   const exercises = revertRecords(snapshots, 'exercises', ({ id }) => usedIds.has(id));
   return unarchiveExercises(exercises, routineDays);
 }

@@ -1,18 +1,10 @@
 import { createExercise } from '../training/createExercise';
+import { getReferencedExerciseIds } from '../training/exerciseEdits';
 import { toIsoString } from '../utils/time';
 
-function findMissingExerciseIds({ exercises, routineDays, sessions }) {
-  const referencedIds = new Set();
-  for (const day of routineDays) {
-    for (const { exerciseId } of day.items) referencedIds.add(exerciseId);
-  }
-  for (const session of sessions) {
-    for (const { exerciseId, substitutedFromId } of session.exercises) {
-      referencedIds.add(exerciseId);
-      if (substitutedFromId) referencedIds.add(substitutedFromId);
-    }
-  }
-  for (const { id } of exercises) referencedIds.delete(id);
+function findMissingExerciseIds(data) {
+  const referencedIds = getReferencedExerciseIds(data);
+  for (const { id } of data.exercises) referencedIds.delete(id);
   return [...referencedIds];
 }
 

@@ -6,6 +6,15 @@ const RADIUS = { row: 12, button: 14, card: 16, sheet: 24, pill: 999 };
 const MIN_TARGET_SIZE = 44;
 const TAB_BAR_HEIGHT = 64;
 
+/** Two texts at opposite ends of a line. The second goes beneath the first when they do not fit. */
+const SPLIT_ROW = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  columnGap: SPACING.sm,
+};
+
 function freezeDeep(object) {
   Object.values(object)
     .filter((value) => typeof value === 'object')
@@ -36,6 +45,7 @@ function createTheme(name, colors) {
     fonts: FONTS,
     typography: TYPOGRAPHY,
     minTargetSize: MIN_TARGET_SIZE,
+    splitRow: SPLIT_ROW,
     tabBarHeight: TAB_BAR_HEIGHT,
     floatingShadow: `0px 4px 14px ${colors.shadow}`,
   });

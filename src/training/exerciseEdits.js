@@ -1,4 +1,5 @@
 import { DEFAULT_INCREMENTS } from '../constants/exercise';
+import { listItems } from './routineEdits';
 import { convertToExerciseUnit } from './weights';
 
 /** Returns the increment for a new `equipment` or `unit`. A custom one is kept within its unit. */
@@ -50,4 +51,16 @@ export function isExerciseInSessions(sessions, exerciseId) {
 /** Assistance and load count in opposite directions, so their logs cannot share a history. */
 export function canMergeInto(source, target) {
   return target.id !== source.id && !target.archived && target.isAssisted === source.isAssisted;
+}
+
+/** Returns a Set of the exercise ids that `routineDays` and `sessions` refer to. */
+export function getReferencedExerciseIds({ routineDays, sessions }) {
+  const ids = new Set(listItems(routineDays).map(({ exerciseId }) => exerciseId));
+  for (const session of sessions) {
+    for (const { exerciseId, substitutedFromId } of session.exercises) {
+      ids.add(exerciseId);
+      if (substitutedFromId) ids.add(substitutedFromId);
+    }
+  }
+  return ids;
 }

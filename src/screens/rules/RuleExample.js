@@ -32,21 +32,13 @@ export function RuleExample({ example, exercise, tone, label }) {
   );
 }
 
-function createStyles({ colors, radius, spacing }) {
+function createStyles({ colors, radius, spacing, splitRow }) {
   return {
     example: {
       borderRadius: radius.row,
       overflow: 'hidden',
       backgroundColor: colors.surfaceRaised,
     },
-    row: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      columnGap: spacing.sm,
-      paddingHorizontal: spacing.md,
-      paddingVertical: 10,
-    },
+    row: { ...splitRow, paddingHorizontal: spacing.md, paddingVertical: 10 },
   };
 }

@@ -49,7 +49,7 @@ export function SetEditor({ row, address, exercise, name, lastText, viewProps })
   );
 }
 
-function createStyles({ colors, radius, spacing }) {
+function createStyles({ colors, radius, spacing, splitRow }) {
   return {
     editor: {
       gap: spacing.sm,
@@ -59,14 +59,7 @@ function createStyles({ colors, radius, spacing }) {
       borderColor: colors.action,
       backgroundColor: colors.surfaceRaised,
     },
-    header: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'baseline',
-      justifyContent: 'space-between',
-      columnGap: spacing.sm,
-      paddingHorizontal: 2,
-    },
+    header: { ...splitRow, alignItems: 'baseline', paddingHorizontal: 2 },
     confirmButton: { paddingHorizontal: spacing.xs },
   };
 }

@@ -54,7 +54,7 @@ function CheckMark() {
   );
 }
 
-function createStyles({ colors, radius, spacing }) {
+function createStyles({ colors, radius, spacing, splitRow }) {
   return {
     row: {
       flexDirection: 'row',
@@ -68,13 +68,6 @@ function createStyles({ colors, radius, spacing }) {
     },
     confirmedRow: { backgroundColor: colors.greenTint },
     mark: { minWidth: 16 },
-    texts: {
-      flex: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      columnGap: spacing.sm,
-    },
+    texts: { ...splitRow, flex: 1 },
   };
 }

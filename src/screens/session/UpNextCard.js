@@ -52,7 +52,7 @@ export function UpNextCard({ session, current }) {
   );
 }
 
-function createStyles({ spacing }) {
+function createStyles({ spacing, splitRow }) {
   return {
     card: {
       flexDirection: 'row',
@@ -60,14 +60,7 @@ function createStyles({ spacing }) {
       gap: spacing.sm,
       paddingVertical: spacing.md,
     },
-    texts: {
-      flex: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      columnGap: spacing.sm,
-    },
+    texts: { ...splitRow, flex: 1 },
     shrink: { flexShrink: 1 },
   };
 }

@@ -69,17 +69,10 @@ export function ExerciseRow({ exercise, rows, reason, pains, statusPill, onPress
   );
 }
 
-function createStyles({ spacing }) {
+function createStyles({ spacing, splitRow }) {
   return {
     row: { gap: 2, paddingVertical: 10 },
-    heading: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      columnGap: spacing.sm,
-      rowGap: 2,
-    },
+    heading: { ...splitRow, rowGap: 2 },
     line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     shrink: { flexShrink: 1 },
     fill: { flex: 1 },

@@ -31,15 +31,9 @@ export function SessionProgressCard({ session }) {
   );
 }
 
-function createStyles({ spacing }) {
+function createStyles({ spacing, splitRow }) {
   return {
     card: { gap: spacing.sm },
-    row: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'baseline',
-      justifyContent: 'space-between',
-      columnGap: spacing.sm,
-    },
+    row: { ...splitRow, alignItems: 'baseline' },
   };
 }

@@ -42,7 +42,7 @@ export function PastSetRow({ set, sets, exercise, onPress }) {
   );
 }
 
-function createStyles({ colors, radius, spacing }) {
+function createStyles({ colors, radius, spacing, splitRow }) {
   return {
     row: {
       flexDirection: 'row',
@@ -55,14 +55,7 @@ function createStyles({ colors, radius, spacing }) {
       backgroundColor: colors.surfaceRaised,
     },
     number: { minWidth: 18 },
-    texts: {
-      flex: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      columnGap: spacing.sm,
-    },
+    texts: { ...splitRow, flex: 1 },
     values: { flexShrink: 1 },
   };
 }
