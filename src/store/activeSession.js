@@ -49,10 +49,10 @@ export function replanExercise(state, sessionExercise) {
 
 /** A complete exercise reopens only when a reduction that lowered none of its sets is lifted. */
 function replanUnlessComplete(state, sessionExercise) {
+  if (getPendingRows(sessionExercise).length > 0) return replanExercise(state, sessionExercise);
+  if (!sessionExercise.isReduced) return sessionExercise;
   const replanned = replanExercise(state, sessionExercise);
-  const isReductionLifted = sessionExercise.isReduced && !replanned.isReduced;
-  const isComplete = getPendingRows(sessionExercise).length === 0;
-  return isComplete && !isReductionLifted ? sessionExercise : replanned;
+  return replanned.isReduced ? sessionExercise : replanned;
 }
 
 /** Call after a change to something that plans read: the check-in, an exercise or a past set. */
