@@ -47,6 +47,8 @@ test('imports no wrong set from unquoted names in any order of columns', () => {
 
       const preview = previewLines(lines);
 
+      expect(describeSets(preview)).toContain('60kg×5');
+      expect(preview.setCount + preview.skippedRowCount).toBe(4);
       expect(validSets).toEqual(expect.arrayContaining(describeSets(preview)));
       expect(validNames).toEqual(expect.arrayContaining(getNames(preview)));
     }),

@@ -49,19 +49,19 @@ export function createCommaCounter({ columns, width, fields: columnNames }) {
     return candidates;
   }
 
-  function countCommas(fields) {
+  return (fields) => {
     const getDistance = ({ commaCount }) => Math.abs(fields.length - width - commaCount);
     const candidates = listCandidates(fields).sort((a, b) => getDistance(a) - getDistance(b));
     const completeCandidate = candidates.find(({ isComplete }) => isComplete);
+    if (isReordered) {
+      // FitNotes never reorders its columns. A spreadsheet that did had already split the name, so
+      // the cells beside it may not be its parts, and a set with blank cells can fit by chance.
+      const candidate = completeCandidate ?? candidates.find(({ hasReps }) => !hasReps);
+      return candidate?.commaCount === 0 ? 0 : undefined;
+    }
     if (completeCandidate) return completeCandidate.commaCount;
-    // In columns that were moved after the name was split, a set with blank cells fits by chance.
-    if (isReordered) return candidates.find(({ hasReps }) => !hasReps)?.commaCount;
     // A weight in its own column has not shifted, whatever else is wrong with the row.
     const weightCell = fields[columns.weight] ?? '';
     return !isBlankField(weightCell) && isWeight(weightCell) ? 0 : candidates[0]?.commaCount;
-  }
-
-  // FitNotes never reorders its columns. A spreadsheet that did had already split the name, so the
-  // cells beside it may not be its parts.
-  return isReordered ? (fields) => (countCommas(fields) === 0 ? 0 : undefined) : countCommas;
+  };
 }
