@@ -39,6 +39,18 @@ function createScene(name, runSteps, options) {
   };
 }
 
+function clearHistory(data) {
+  data.sessions = [];
+  data.routineDays[0].items[0].startWeight = null;
+}
+
+function raiseFirstSets(data) {
+  for (const { sets } of data.sessions.flatMap((session) => session.exercises)) {
+    const firstSet = sets.find((set) => set.kind === 'working');
+    if (firstSet) firstSet.weight += 5;
+  }
+}
+
 const SHARP_SHOULDER = { pains: [{ zone: 'shoulder', kind: 'sharp' }] };
 
 export const scenes = [
@@ -53,12 +65,9 @@ export const scenes = [
     await logFirstSet();
     await callDevControl(page, 'advanceClock', 200_000);
   }),
-  createScene('first-time', ({ tap }) => tap('session.set.confirm'), {
-    editData(data) {
-      data.sessions = [];
-      data.routineDays[0].items[0].startWeight = null;
-    },
-  }),
+  createScene('first-time', ({ tap }) => tap('session.set.confirm'), { editData: clearHistory }),
+  createScene('first-time-red', null, { rating: 2, editData: clearHistory }),
+  createScene('jump-mixed-weights', null, { editData: raiseFirstSets }),
   createScene('red-day-long-name', null, {
     rating: 2,
     pains: [{ zone: 'shoulder', kind: 'dull' }],
